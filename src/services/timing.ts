@@ -1,0 +1,37 @@
+import type { Clock } from '@/ports/clock';
+
+// Short enough that a touch is answered within a frame or two.
+const SLICE_MS = 12;
+
+export function wait(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.after(delayMs, resolve));
+}
+
+/** Long work awaits the returned function often. It gives the screen a turn when one is due. */
+export function createPacer(clock: Clock): () => Promise<void> {
+  let sliceStartMs = clock.steadyMs();
+  return async () => {
+    if (clock.steadyMs() - sliceStartMs < SLICE_MS) return;
+    await wait(clock, 0);
+    sliceStartMs = clock.steadyMs();
+  };
+}
+
+/** The system's answer, or null if the call fails or takes longer than the limit. */
+export async function answerWithin<Value>(
+  clock: Clock,
+  limitMs: number,
+  ask: () => Promise<Value>,
+): Promise<Value | null> {
+  let cancelTimer = () => {};
+  const timeout = new Promise<null>((resolve) => {
+    cancelTimer = clock.after(limitMs, () => resolve(null));
+  });
+  try {
+    return await Promise.race([ask(), timeout]);
+  } catch {
+    return null;
+  } finally {
+    cancelTimer();
+  }
+}
