@@ -12,7 +12,8 @@ export const RECORD_SOURCES = [
 ] as const;
 export type RecordSource = (typeof RECORD_SOURCES)[number];
 
-export const DESIGN_SOURCES = ['file', 'modelTable', 'typed'] as const;
+/** `otherFile` is an earlier file from the same device. */
+export const DESIGN_SOURCES = ['file', 'otherFile', 'modelTable', 'typed'] as const;
 export type DesignSource = (typeof DESIGN_SOURCES)[number];
 
 /**

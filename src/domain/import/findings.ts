@@ -1,6 +1,6 @@
 import type { DeviceHint } from '@/domain/battery/device';
 import type { BatteryFigures } from '@/domain/battery/figures';
-import type { CapacityMethod, Reading, RecordSource } from '@/domain/battery/record';
+import type { CapacityMethod, DesignSource, Reading, RecordSource } from '@/domain/battery/record';
 import type { UsageSpan } from '@/domain/drain/usage';
 
 /** Everything that the app keeps from one log, bundle or reading. */
@@ -38,4 +38,24 @@ export function findings(
 /** Whether a record can be made, given a design capacity. */
 export function tellsWear(found: Findings): boolean {
   return found.figures.fullChargeCapacityMah !== null || found.capacityMethod === 'derived';
+}
+
+export type DatedFindings = Findings & { figures: { measuredAt: number } };
+
+/** A file with no date of its own is dated by its import. */
+export function withDate(found: Findings, importedAt: number): DatedFindings {
+  const measuredAt = found.figures.measuredAt ?? importedAt;
+  return { ...found, figures: { ...found.figures, measuredAt } };
+}
+
+export function signatureOf({ device, figures }: Findings): string {
+  return device?.signature ?? `design/${figures.designCapacityMah}`;
+}
+
+export function statedDesignSource({ source }: Findings): DesignSource {
+  return source === 'typed' ? 'typed' : 'file';
+}
+
+export function allUsage({ usage, history }: Findings): UsageSpan[] {
+  return [...usage, ...history.usage];
 }

@@ -1,0 +1,31 @@
+import type { DeviceHint } from './device';
+import table from './apple-models.json';
+
+export interface AppleModel {
+  name: string;
+  ids: string[];
+  designCapacityMah: number;
+  /** Empty where it is not known. */
+  ramGb: number[];
+  ratedCycles: number;
+}
+
+/** The sources of these figures are credited in docs/battery.md. */
+const APPLE_MODELS: AppleModel[] = table;
+
+/** More than one where the SIM and eSIM versions share an identifier. */
+export function modelsWithId(modelId: string | null): AppleModel[] {
+  return APPLE_MODELS.filter((model) => modelId !== null && model.ids.includes(modelId));
+}
+
+/** The models that could have written a file, newest first. Those with its RAM size lead. */
+export function modelsLike(hint: DeviceHint): AppleModel[] {
+  if (hint.system === 'android') return [];
+  if (hint.modelId) return modelsWithId(hint.modelId);
+
+  const isWatch = (model: AppleModel) => model.name.startsWith('Apple Watch');
+  const hasItsRam = (model: AppleModel) => Number(model.ramGb.some((gb) => gb === hint.ramGb));
+  return APPLE_MODELS.filter((model) => isWatch(model) === (hint.system === 'watchos'))
+    .reverse()
+    .sort((a, b) => hasItsRam(b) - hasItsRam(a));
+}
