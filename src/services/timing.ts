@@ -3,6 +3,9 @@ import type { Clock } from '@/ports/clock';
 // Short enough that a touch is answered within a frame or two.
 const SLICE_MS = 12;
 
+/** How long the system gets to answer for a live value. It fits in the Monitor's 2 s round. */
+export const READING_LIMIT_MS = 1500;
+
 export function wait(clock: Clock, delayMs: number): Promise<void> {
   return new Promise((resolve) => clock.after(delayMs, resolve));
 }

@@ -1,0 +1,23 @@
+import type { Phone } from '@/domain/phone';
+import type { Archives } from './archives';
+import type { BatterySource } from './battery';
+import type { Clock } from './clock';
+import type { FilePicker, Files, ShareInbox, ShareSheet } from './files';
+import type { KeyValueStore } from './key-value';
+import type { DatabaseFile } from './sql';
+import type { System } from './system';
+
+/** Everything that the app needs from the phone. An entry point hands it to `<App>`. */
+export interface Ports {
+  phone: Phone;
+  system: System;
+  clock: Clock;
+  databaseFile: DatabaseFile;
+  keyValue: KeyValueStore;
+  files: Files;
+  archives: Archives;
+  picker: FilePicker;
+  inbox: ShareInbox;
+  shareSheet: ShareSheet;
+  battery: BatterySource;
+}
