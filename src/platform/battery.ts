@@ -1,0 +1,34 @@
+import {
+  addBatteryStateListener,
+  BatteryState,
+  getBatteryLevelAsync,
+  getBatteryStateAsync,
+} from 'expo-battery';
+import { wholePercent, type PowerState } from '@/domain/battery/power';
+import type { BatterySource } from '@/ports/battery';
+import { DeviceProbes } from '../../modules/device-probes';
+
+const STATES: Record<BatteryState, PowerState | null> = {
+  [BatteryState.UNKNOWN]: null,
+  [BatteryState.UNPLUGGED]: 'unplugged',
+  [BatteryState.CHARGING]: 'charging',
+  [BatteryState.NOT_CHARGING]: 'paused',
+  [BatteryState.FULL]: 'full',
+};
+
+export const battery: BatterySource = {
+  async power() {
+    const [share, state] = await Promise.all([getBatteryLevelAsync(), getBatteryStateAsync()]);
+    return { levelPct: wholePercent(share), state: STATES[state] };
+  },
+  gauge: async () => (await DeviceProbes?.battery?.()) ?? null,
+  onPlugChange(listener) {
+    // Android repeats the state whenever the voltage or the temperature moves.
+    let lastState: BatteryState | null = null;
+    const subscription = addBatteryStateListener(({ batteryState }) => {
+      if (batteryState !== lastState) listener();
+      lastState = batteryState;
+    });
+    return () => subscription.remove();
+  },
+};
