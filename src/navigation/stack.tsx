@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CompareRecordsScreen } from '@/screens/battery/CompareRecords.screen';
+import { EditDeviceScreen } from '@/screens/battery/EditDevice.screen';
+import { RecordScreen } from '@/screens/battery/Record.screen';
+import { RecordsScreen } from '@/screens/battery/Records.screen';
+import { TypeReadingScreen } from '@/screens/battery/TypeReading.screen';
+import { ImportQuestionScreen } from '@/screens/import/ImportQuestion.screen';
+import { SettingsScreen } from '@/screens/settings/Settings.screen';
+import { screenBoundary } from './ScreenBoundary';
+import { tabs } from './tabs';
+import { PushedSlab } from './TopSlab';
+
+export const stack = createNativeStackNavigator({
+  screenLayout: screenBoundary,
+  screenOptions: {
+    header: ({ options, route, navigation }) => (
+      <PushedSlab title={options.title ?? route.name} onBack={navigation.goBack} />
+    ),
+  },
+  screens: {
+    Tabs: { screen: tabs, options: { headerShown: false } },
+    Settings: SettingsScreen,
+    Import: ImportQuestionScreen,
+    Records: RecordsScreen,
+    Record: RecordScreen,
+    CompareRecords: { screen: CompareRecordsScreen, options: { title: 'Compare' } },
+    TypeReading: { screen: TypeReadingScreen, options: { title: 'Type a reading' } },
+    EditDevice: { screen: EditDeviceScreen, options: { title: 'Device' } },
+  },
+});
+
+type Stack = typeof stack;
+
+declare module '@react-navigation/native' {
+  // Types every `navigate` call in the app from the screens above.
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends Stack {}
+}

@@ -1,0 +1,33 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import { Glyph } from '@/components/Glyph';
+import { BatteryScreen } from '@/screens/battery/Battery.screen';
+import { screenBoundary } from './ScreenBoundary';
+import { TabDock } from './TabDock';
+import { TabSlab } from './TopSlab';
+
+function withIcon(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, size }) => (
+      <Glyph
+        icon={icon}
+        size={size}
+        color={focused ? 'foreground' : 'muted'}
+        strokeWidth={focused ? 2.4 : 1.8}
+      />
+    ),
+  };
+}
+
+export const tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabDock {...props} />,
+  screenLayout: screenBoundary,
+  screenOptions: { header: ({ route }) => <TabSlab title={route.name} /> },
+  screens: {
+    Battery: { screen: BatteryScreen, options: withIcon(BatteryMedium) },
+  },
+});
