@@ -1,0 +1,83 @@
+import { analyticsHistory } from '../generate/analytics-log';
+import type { StandIns } from '../stand-ins';
+import type { Fault } from '../stand-ins/faults';
+import { Choice, Toggle } from './Choice';
+import { systemDialog } from './system-dialog';
+
+const FAULTS: Fault[] = ['works', 'refuses', 'hangs'];
+
+/** The tab at the top of the preview, which steers the stand-ins. */
+export function Controls({ standIns }: { standIns: StandIns }) {
+  const open = () => systemDialog((answer) => <Panel {...standIns} close={() => answer(null)} />);
+  return (
+    <button className="preview-tab" onClick={open}>
+      Dev
+    </button>
+  );
+}
+
+function Panel({ ports, faults, shareToApp, close }: StandIns & { close(): void }) {
+  const { battery, system, phone } = ports;
+  const levelPct = Math.floor(battery.settings.levelPct);
+
+  function loadHistory() {
+    shareToApp(analyticsHistory(14, Date.now()));
+    close();
+  }
+
+  return (
+    <>
+      <h2>Stand-in phone</h2>
+      <button onClick={close}>Done</button>
+      <button onClick={loadHistory}>Load two weeks of history</button>
+      <Choice
+        label="System"
+        options={['ios', 'android']}
+        value={phone.system}
+        onChange={(chosen) => location.assign(`?phone=${chosen}`)}
+      />
+      <Toggle label="App in front" value={system.isInFront()} onChange={system.setInFront} />
+
+      <h2>Battery</h2>
+      <Toggle
+        label="Plugged in"
+        value={battery.settings.isPlugged}
+        onChange={(isPlugged) => battery.set({ isPlugged })}
+      />
+      <Toggle
+        label="Pauses at 80%"
+        value={battery.settings.limitPct === 80}
+        onChange={(pauses) => battery.set({ limitPct: pauses ? 80 : 100 })}
+      />
+      <Choice
+        label="Level (%)"
+        options={[...new Set([levelPct, 10, 40, 70, 95])]}
+        value={levelPct}
+        onChange={(chosen) => battery.set({ levelPct: chosen })}
+      />
+      <Choice
+        label="Level step (%)"
+        options={[1, 5]}
+        value={battery.settings.stepPct}
+        onChange={(stepPct) => battery.set({ stepPct })}
+      />
+      <Choice
+        label="Speed (%/min)"
+        options={[0.4, 1, 1.6]}
+        value={battery.settings.pctPerMin}
+        onChange={(pctPerMin) => battery.set({ pctPerMin })}
+      />
+
+      <h2>Faults</h2>
+      {Object.entries(faults).map(([label, fault]) => (
+        <Choice
+          key={label}
+          label={label}
+          options={FAULTS}
+          value={fault}
+          onChange={(chosen) => Object.assign(faults, { [label]: chosen })}
+        />
+      ))}
+    </>
+  );
+}

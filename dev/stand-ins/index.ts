@@ -1,0 +1,52 @@
+import type { Ports } from '@/ports';
+import type { IncomingFile } from '@/ports/files';
+import { createArchives } from './archives';
+import { createBattery } from './battery';
+import { createFaults } from './faults';
+import { createFiles, receiveFile, type Disk } from './files';
+import { createListeners } from './listeners';
+import { createSystem } from './system';
+
+export interface GivenFile {
+  name: string;
+  content: Uint8Array | string;
+}
+
+/** The parts that the browser preview and the tests each supply in their own way. */
+export interface Host extends Pick<
+  Ports,
+  'phone' | 'clock' | 'databaseFile' | 'keyValue' | 'shareSheet'
+> {
+  pickFiles(): Promise<GivenFile[]>;
+  openSettings(): Promise<void>;
+}
+
+export type StandIns = ReturnType<typeof createStandIns>;
+
+/** A whole make-believe phone. Each port carries the handles that steer it. */
+export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
+  const { phone, clock } = host;
+  const disk: Disk = new Map();
+  const shares = createListeners<[IncomingFile[]]>();
+  const receive = (given: GivenFile[]) =>
+    given.map(({ name, content }) => receiveFile(disk, name, content));
+
+  const ports = {
+    ...host,
+    system: createSystem(openSettings),
+    files: createFiles(disk),
+    archives: createArchives(disk),
+    picker: { pick: async () => receive(await pickFiles()) },
+    inbox: { onReceive: shares.add },
+    battery: createBattery(clock, phone.system),
+  } satisfies Ports;
+
+  const { faults, faulty } = createFaults();
+  faulty('Battery', ports.battery, 'power', 'gauge');
+  faulty('File picker', ports.picker, 'pick');
+  faulty('Files', ports.files, 'open');
+  faulty('Archives', ports.archives, 'openGzip', 'openZip');
+  faulty('Share sheet', ports.shareSheet, 'shareText', 'sharePdf');
+
+  return { ports, faults, disk, shareToApp: (given: GivenFile[]) => shares.emit(receive(given)) };
+}

@@ -1,0 +1,12 @@
+/** The listeners to one kind of event. */
+export function createListeners<Args extends unknown[]>() {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    add(listener: (...args: Args) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (...args: Args) => [...listeners].forEach((listener) => listener(...args)),
+    count: () => listeners.size,
+  };
+}
