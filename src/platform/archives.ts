@@ -50,7 +50,7 @@ async function openZip(uri: string): Promise<OpenZip> {
         isEncrypted,
       })),
       unpack: (members, signal) => unpack(zipPath, members, unpacked, signal),
-      uriOf: (member) => new File(unpacked, member.path).uri,
+      uriOf: (member) => fileOf(member, unpacked).uri,
       close,
     };
   } catch (error) {
@@ -92,7 +92,13 @@ async function unpack(
     signal.removeEventListener('abort', stop);
   }
   // The library skips a member that is a symbolic link, and says nothing.
-  if (members.some((member) => !new File(folder, member.path).exists)) throwDamaged();
+  if (members.some((member) => !fileOf(member, folder).exists)) throwDamaged();
+}
+
+/** Encoded here, since `File` leaves `[` and `|` as they are and Android then rejects the URI. */
+function fileOf(member: ZipMember, folder: Directory): File {
+  const encodedPath = member.path.split('/').map(encodeURIComponent).join('/');
+  return new File(`${folder.uri}/${encodedPath}`);
 }
 
 /** The zip library would drop the scheme but leave the percent-encoding. */

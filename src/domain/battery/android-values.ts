@@ -31,6 +31,11 @@ export function androidTemperatureC(tenthsC: number | null): number | null {
   return tenthsC === null ? null : plausible('temperatureC', tenthsC / 10);
 }
 
+/** Sources round the same µAh up or down, so a difference of 1 mAh is none. */
+export function isSameCapacity(aMah: number, bMah: number): boolean {
+  return Math.abs(aMah - bMah) <= 1;
+}
+
 interface KnownCapacities {
   designCapacityMah: number | null;
   fullChargeCapacityMah: number | null;
@@ -40,7 +45,7 @@ interface KnownCapacities {
 export function androidCycleCount(raw: number | null, capacities: KnownCapacities): number | null {
   if (raw !== 0) return plausible('cycleCount', raw);
   const { designCapacityMah: designMah, fullChargeCapacityMah: fullMah } = capacities;
-  if (designMah === null || fullMah === null || fullMah === designMah) return null;
+  if (designMah === null || fullMah === null || isSameCapacity(fullMah, designMah)) return null;
   return fullMah / designMah >= UNUSED_BATTERY_SHARE ? 0 : null;
 }
 
@@ -53,9 +58,7 @@ export function isBarelyUsed(cycleCount: number | null): boolean {
 export function isCopiedCapacity(
   figures: KnownCapacities & { cycleCount: number | null },
 ): boolean {
-  return (
-    figures.fullChargeCapacityMah !== null &&
-    figures.fullChargeCapacityMah === figures.designCapacityMah &&
-    !isBarelyUsed(figures.cycleCount)
-  );
+  const { designCapacityMah: designMah, fullChargeCapacityMah: fullMah } = figures;
+  if (designMah === null || fullMah === null) return false;
+  return isSameCapacity(fullMah, designMah) && !isBarelyUsed(figures.cycleCount);
 }

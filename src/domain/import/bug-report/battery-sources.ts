@@ -5,7 +5,7 @@ import {
 } from '@/domain/battery/android-values';
 import { plausibleFigures, type BatteryFigures } from '@/domain/battery/figures';
 import type { Excerpts, SideExcerpts } from './excerpts';
-import { fromHeading, linesWith, numberIn } from './lines';
+import { fromHeading, numberIn } from './lines';
 
 /** What each part of a report says about the battery, the most trusted first. */
 export function batterySources(excerpts: Excerpts, side: SideExcerpts): BatteryFigures[] {
@@ -74,7 +74,7 @@ function batteryBroadcast(text: string): BatteryFigures {
 }
 
 function kernelLog(text: string): BatteryFigures {
-  const lastLine = text.slice(text.lastIndexOf('healthd: battery l='));
+  const lastLine = text.split('healthd: battery l=').at(-1) ?? '';
   return plausibleFigures({
     fullChargeCapacityMah: androidCapacityMah(numberIn(lastLine, / fc=(\d+)\s/)),
     cycleCount: numberIn(lastLine, / cc=(\d+)\s/),
@@ -94,8 +94,7 @@ function batteryStats(text: string): BatteryFigures {
 }
 
 function capacityAfter(text: string, label: string): number | null {
-  const line = linesWith(text, [label])[0]?.text ?? '';
-  return androidCapacityMah(numberIn(line, new RegExp(`${label}(\\d+)\\b`)));
+  return androidCapacityMah(numberIn(text, new RegExp(`${label}(\\d+)\\b`)));
 }
 
 export interface SamsungFigures {

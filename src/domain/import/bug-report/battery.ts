@@ -1,6 +1,6 @@
-import { androidCycleCount, isBarelyUsed } from '@/domain/battery/android-values';
+import { androidCycleCount, isBarelyUsed, isSameCapacity } from '@/domain/battery/android-values';
 import { plausibleFigures, type BatteryFigures, type FigureName } from '@/domain/battery/figures';
-import { capacitiesAgree, healthPct } from '@/domain/battery/health';
+import { capacitiesAgree } from '@/domain/battery/health';
 import type { CapacityMethod } from '@/domain/battery/record';
 import type { SamsungFigures } from './battery-sources';
 
@@ -32,7 +32,12 @@ export function chooseBattery(sources: BatteryFigures[], samsung: SamsungFigures
 
   const designMah = first('designCapacityMah');
   const cycles = stated('cycleCount').find((count) => count > 0) ?? first('cycleCount');
-  const wear = chooseWear(stated('fullChargeCapacityMah'), { designMah, cycles, ...samsung });
+  const wear = chooseWear(stated('fullChargeCapacityMah'), {
+    designMah,
+    nominalMah: stated('designCapacityMah').concat(samsung.typicalCapacityMah ?? []),
+    cycles,
+    asocPct: samsung.asocPct,
+  });
   const capacities = { designCapacityMah: designMah, fullChargeCapacityMah: wear.fullMah };
 
   return {
@@ -48,8 +53,11 @@ export function chooseBattery(sources: BatteryFigures[], samsung: SamsungFigures
   };
 }
 
-interface Evidence extends SamsungFigures {
+interface Evidence {
   designMah: number | null;
+  /** Every capacity that the report gives for a new battery. A phone may repeat any of them. */
+  nominalMah: number[];
+  asocPct: number | null;
   cycles: number | null;
 }
 
@@ -75,11 +83,10 @@ function wearAgainstDesign(statedMah: number[], designMah: number, evidence: Evi
   const [bestMah] = possibleMah;
   if (bestMah === undefined) return { kind: 'contradictory', fullMah: null };
 
-  const looksCopied = bestMah === designMah || bestMah === evidence.typicalCapacityMah;
-  if (!looksCopied) return { kind: 'reported', fullMah: bestMah };
+  const isNominal = (mah: number) => evidence.nominalMah.some((each) => isSameCapacity(each, mah));
+  if (!isNominal(bestMah)) return { kind: 'reported', fullMah: bestMah };
 
-  // By health, not by mAh: a source that only rounds the same constant down has measured nothing.
-  const wornMah = possibleMah.find((mah) => healthPct(withDesign(mah)) < 100);
+  const wornMah = possibleMah.find((mah) => mah < designMah && !isNominal(mah));
   if (wornMah !== undefined) return { kind: 'reported', fullMah: wornMah };
   if (isBarelyUsed(evidence.cycles)) return { kind: 'reported', fullMah: bestMah };
   return { kind: 'copied', fullMah: null };

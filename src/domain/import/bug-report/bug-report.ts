@@ -1,9 +1,10 @@
-import { tz } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
 import type { DeviceHint } from '@/domain/battery/device';
 import { plausible } from '@/domain/battery/figures';
 import type { FoundConfig } from '@/domain/config/keys';
 import type { UsageSpan } from '@/domain/drain/usage';
+import { MINUTE_MS } from '@/domain/time';
 import { findings, type Findings } from '../findings';
 import { chooseBattery } from './battery';
 import { batterySources, samsungFigures } from './battery-sources';
@@ -37,9 +38,17 @@ export function bugReportFindings(excerpts: Excerpts, side: SideExcerpts): Findi
 
 /** Where the report names no zone, or an unknown one, the importing phone's zone is used. */
 function instantOf(localTime: string, timeZone: string | null): number | null {
-  const inReportZone = timeZone ? parseISO(localTime, { in: tz(timeZone) }).getTime() : null;
+  const inReportZone = timeZone ? instantInZone(localTime, timeZone) : null;
   const inThisZone = parseISO(localTime).getTime();
   return plausible('measuredAt', inReportZone) ?? plausible('measuredAt', inThisZone);
+}
+
+function instantInZone(localTime: string, timeZone: string): number {
+  const offsetMsAt = (at: number) => tzOffset(timeZone, new Date(at)) * MINUTE_MS;
+  const asIfUtc = parseISO(`${localTime}Z`).getTime();
+  // Asked twice, since a change to or from summer time can lie between the two instants.
+  const roughlyAt = asIfUtc - offsetMsAt(asIfUtc);
+  return asIfUtc - offsetMsAt(roughlyAt);
 }
 
 /** A change of the clock can list one date twice, and the last charge can lie in a listed day. */

@@ -81,7 +81,7 @@ function usageOfDay(text: string): UsageSpan[] {
 /** A step like `#0: +6m0s0ms to 60 (screen-on)` is the time that one percent lasted. */
 function drainOfSteps(steps: string[]): Drain | null {
   const hours = steps.flatMap((step) => durationHours(between(step, ': +', ' to ')) ?? []);
-  return drainOver(sum(hours), hours.length);
+  return hours.length > 0 ? { hours: sum(hours), levelDropPct: hours.length } : null;
 }
 
 function drainOver(hours: number | null, levelDropPct: number | null): Drain | null {

@@ -8,7 +8,7 @@ const WANTED_LINES = {
   header: [REPORT_MARKER, 'Linux version '],
   memory: ['MemTotal:'],
   properties: ['[ro.', '[gsm.version.baseband]', '[persist.sys.timezone]'],
-  kernelLog: ['healthd: battery '],
+  kernelLog: ['healthd: battery l='],
   healthHal: ['getHealthInfo', 'level: ', 'cycle count: ', 'Full charge: '],
   battery: ['Battery Service state:', 'voltage: ', 'temperature: ', 'mSavedBattery'],
   activity: ['android.os.extra.CYCLE_COUNT='],
@@ -84,8 +84,14 @@ function endsSection(line: string): boolean {
 }
 
 function addLines(excerpts: Excerpts, section: Section, text: string): void {
-  const lines = linesWith(text, WANTED_LINES[section]).map((line) => `${line.text}\n`);
-  excerpts[section] = (excerpts[section] + lines.join('')).slice(-LONGEST_EXCERPT_CHARS);
+  const longer = excerpts[section] + excerptOf(text, WANTED_LINES[section]);
+  // The end is kept, since it is the last line of the kernel log that counts.
+  excerpts[section] = longer.slice(-LONGEST_EXCERPT_CHARS);
+}
+
+function excerptOf(text: string, markers: readonly string[]): string {
+  const lines = linesWith(text, markers);
+  return lines.map((line) => `${line.text}\n`).join('');
 }
 
 function noExcerpts(): Excerpts {
@@ -119,8 +125,7 @@ export async function takeSideExcerpt(
 ): Promise<string> {
   let excerpt = '';
   for await (const block of blocks) {
-    const lines = linesWith(block, WANTED_SIDE_LINES[kind]).map((line) => `${line.text}\n`);
-    excerpt += lines.join('');
+    excerpt += excerptOf(block, WANTED_SIDE_LINES[kind]);
     if (excerpt.length > LONGEST_EXCERPT_CHARS) break;
   }
   return excerpt;

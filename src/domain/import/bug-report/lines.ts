@@ -1,4 +1,4 @@
-export interface Line {
+interface Line {
   /** Where the line starts in the text that was searched. */
   start: number;
   text: string;

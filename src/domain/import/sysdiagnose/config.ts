@@ -13,10 +13,12 @@ const SIZE_GB = { min: 0.5, max: 16_000 };
 
 /** From `remotectl_dumpstate.txt`. An attached Mac has a later block with the same keys. */
 export function readDeviceProperties(text: string): FoundConfig {
-  const block = localDeviceBlock(text);
+  const block = localProperties(text);
   const property = (name: string) => {
     const label = `\t\t${name} => `;
-    return block.find((line) => line.startsWith(label))?.slice(label.length);
+    const value = block.find((line) => line.startsWith(label))?.slice(label.length);
+    // Each value is one word. More would be a part of the next line, which can hold a serial.
+    return value?.trim().includes(' ') ? null : value;
   };
   return {
     modelId: property('ProductType'),
@@ -34,12 +36,12 @@ export function readDeviceProperties(text: string): FoundConfig {
   };
 }
 
-function localDeviceBlock(text: string): string[] {
+function localProperties(text: string): string[] {
   const lines = text.split('\n');
   const start = lines.findIndex((line) => line.startsWith('Local device'));
   if (start === -1) return [];
   const rest = lines.slice(start + 1);
-  const end = rest.findIndex((line) => /^\S/.test(line));
+  const end = rest.findIndex((line) => line.startsWith('\t}') || /^\S/.test(line));
   return end === -1 ? rest : rest.slice(0, end);
 }
 
