@@ -14,7 +14,8 @@ CREATE TABLE mediaItem (
   isCloudOnly INTEGER NOT NULL,
   bytes INTEGER,
   digest TEXT,
-  keeperRank INTEGER NOT NULL DEFAULT 0,
+  rankAmongSimilar INTEGER NOT NULL,
+  rankAmongCopies INTEGER NOT NULL,
   staleness TEXT
 ) STRICT;
 CREATE INDEX mediaItemByDate ON mediaItem (takenAt);

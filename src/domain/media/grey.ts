@@ -4,32 +4,19 @@ export interface Grey {
   pixels: Uint8Array;
 }
 
-/** Averages each 2 × 2 square. It meets every pixel of a thumbnail, so it has no inner loops. */
+/** Averages each 2 × 2 square. */
 export function halve({ side, pixels }: Grey): Grey {
-  const halved = new Uint8Array(pixels.length / 4);
-  let next = 0;
-  for (let rowStart = 0; rowStart < pixels.length; rowStart += 2 * side) {
-    const rowEnd = rowStart + side;
-    for (let top = rowStart, bottom = rowEnd; top < rowEnd; top += 2, bottom += 2) {
-      const sum = pixels[top]! + pixels[top + 1]! + pixels[bottom]! + pixels[bottom + 1]!;
-      halved[next++] = (sum + 2) >> 2;
+  // Without a JIT each read is costly, so one takes two pixels. The copy aligns them.
+  const pairs = new Uint16Array(new Uint8Array(pixels).buffer);
+  const halfSide = side / 2;
+  const halved = new Uint8Array(halfSide * halfSide);
+  for (let y = 0, next = 0; y < halfSide; y++) {
+    const rowEnd = y * side + halfSide;
+    for (let at = y * side; at < rowEnd; at++) {
+      const upper = pairs[at]!;
+      const lower = pairs[at + halfSide]!;
+      halved[next++] = ((upper & 0xff) + (upper >> 8) + (lower & 0xff) + (lower >> 8) + 2) >> 2;
     }
   }
-  return { side: side / 2, pixels: halved };
-}
-
-/** Averages each 3 × 3 square. */
-export function third({ side, pixels }: Grey): Grey {
-  const shrunk = new Uint8Array(pixels.length / 9);
-  let next = 0;
-  for (let rowStart = 0; rowStart < pixels.length; rowStart += 3 * side) {
-    for (let corner = rowStart; corner < rowStart + side; corner += 3) {
-      let sum = 0;
-      for (let at = corner; at < corner + 3 * side; at += side) {
-        sum += pixels[at]! + pixels[at + 1]! + pixels[at + 2]!;
-      }
-      shrunk[next++] = Math.round(sum / 9);
-    }
-  }
-  return { side: side / 3, pixels: shrunk };
+  return { side: halfSide, pixels: halved };
 }

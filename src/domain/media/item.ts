@@ -31,8 +31,14 @@ export type MeasuredItem = ListedItem & Pick<FileFacts, 'bytes' | 'isCloudOnly'>
 
 export type Staleness = 'gone' | 'changed';
 
+/** Each is above zero once the user has made the item a keeper. A later choice ranks higher. */
+export interface KeeperChoices {
+  rankAmongSimilar: number;
+  rankAmongCopies: number;
+}
+
 /** An item with all that scans have learnt about it. */
-export interface MediaItem extends MeasuredItem {
+export interface MediaItem extends MeasuredItem, KeeperChoices {
   /** The cache's own short name for it. */
   key: number;
   digest: string | null;
@@ -41,8 +47,6 @@ export interface MediaItem extends MeasuredItem {
   sharpness: number | null;
   /** False for a picture that is too flat to be compared, or was not decoded. */
   hasSketch: boolean;
-  /** Above zero once the user has made it a keeper. A later choice ranks higher. */
-  keeperRank: number;
   /** Set when a deletion finds that the library has moved on since the scan. */
   staleness: Staleness | null;
 }

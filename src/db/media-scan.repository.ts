@@ -1,0 +1,31 @@
+import type { ScanRecord } from '@/domain/media/finding';
+import type { MediaType } from '@/domain/media/item';
+import type { Sql } from '@/ports/sql';
+import { firstRow, insertRows } from './rows';
+
+interface Usage {
+  /** Null when there are items and no size is known. */
+  bytes: number | null;
+  unmeasuredCount: number;
+}
+
+export async function saveScan(sql: Sql, scan: ScanRecord): Promise<void> {
+  await sql.run('DELETE FROM mediaScan');
+  await insertRows(sql, 'mediaScan', [scan]);
+}
+
+export async function readScan(sql: Sql): Promise<ScanRecord | null> {
+  const row = await firstRow<Record<keyof ScanRecord, number>>(sql, 'SELECT * FROM mediaScan');
+  return row && { ...row, isComplete: row.isComplete === 1, isLimited: row.isLimited === 1 };
+}
+
+/** The space that photos or videos take on the phone itself. */
+export async function readUsage(sql: Sql, type: MediaType): Promise<Usage> {
+  const usage = await firstRow<Usage>(
+    sql,
+    `SELECT iif(count(*) = 0, 0, sum(bytes)) AS bytes, count(*) - count(bytes) AS unmeasuredCount
+     FROM mediaItem WHERE type = ? AND NOT isCloudOnly AND staleness IS NOT 'gone'`,
+    [type],
+  );
+  return usage ?? { bytes: null, unmeasuredCount: 0 };
+}
