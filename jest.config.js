@@ -1,3 +1,5 @@
+const preset = require('jest-expo/ios/jest-preset');
+
 const ES_MODULE_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -31,6 +33,7 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/@react-native/babel-preset/',

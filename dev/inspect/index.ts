@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 const USAGE = `Usage: npm run -s inspect -- import FILE [--design-mah N]
        npm run -s inspect -- charge FILE [--step N]
+       npm run -s inspect -- score-charge FILE [--step N]
        npm run -s inspect -- photos DIR`;
 
 function positiveNumber(option: string, text: string | undefined): number | null {
@@ -23,6 +24,10 @@ async function inspect(): Promise<unknown> {
   if (path && command === 'charge') {
     const { inspectCharges } = await import('./charge');
     return inspectCharges(path, positiveNumber('step', values.step) ?? 1);
+  }
+  if (path && command === 'score-charge') {
+    const { scoreCharges } = await import('./score-charges');
+    return scoreCharges(path, positiveNumber('step', values.step) ?? 1);
   }
   if (path && command === 'photos') {
     const { inspectPhotos } = await import('./photos');

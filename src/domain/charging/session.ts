@@ -1,0 +1,68 @@
+import type { Curve } from './plateaus';
+import { chargeSpeed, meetsMinimums } from './speed';
+
+export const SESSION_STATES = ['running', 'finished', 'aborted'] as const;
+
+/** A session's own copy of what it took from a record, so that deleting that changes nothing. */
+export interface ChargeReference {
+  capacityMah: number | null;
+  voltageMv: number | null;
+  voltageMinMv: number | null;
+  voltageMaxMv: number | null;
+}
+
+export interface ChargeResult {
+  startLevelPct: number | null;
+  endLevelPct: number | null;
+  avgPctPerMin: number | null;
+  uncertainty: number | null;
+  estCurrentMa: number | null;
+  estPowerW: number | null;
+  measuredCurrentMa: number | null;
+}
+
+export interface ChargeSession extends ChargeReference, ChargeResult {
+  id: string;
+  startedAt: number;
+  endedAt: number | null;
+  state: (typeof SESSION_STATES)[number];
+  referenceRecordId: string | null;
+  chargerName: string | null;
+}
+
+export interface Charge {
+  session: ChargeSession;
+  curve: Curve;
+}
+
+export function chargeResult(
+  curve: Curve,
+  { capacityMah, voltageMv }: Pick<ChargeReference, 'capacityMah' | 'voltageMv'>,
+): ChargeResult {
+  const speed = chargeSpeed(curve);
+  const currentMa = speed && capacityMah && ((speed.pctPerMin * 60) / 100) * capacityMah;
+  const { sumMa, count } = curve.measured;
+  return {
+    startLevelPct: curve.plateaus[0]?.levelPct ?? null,
+    endLevelPct: curve.plateaus.at(-1)?.levelPct ?? null,
+    avgPctPerMin: speed?.pctPerMin ?? null,
+    uncertainty: speed?.uncertainty ?? null,
+    estCurrentMa: currentMa,
+    estPowerW: currentMa && voltageMv && (currentMa * voltageMv) / 1e6,
+    measuredCurrentMa: count > 0 ? sumMa / count : null,
+  };
+}
+
+export function closingState(curve: Curve): 'finished' | 'aborted' {
+  return meetsMinimums(curve) ? 'finished' : 'aborted';
+}
+
+/** A session ends at its last plugged sample, however it came to an end. */
+export function closed(session: ChargeSession, curve: Curve): ChargeSession {
+  return {
+    ...session,
+    ...chargeResult(curve, session),
+    state: closingState(curve),
+    endedAt: curve.plateaus.at(-1)?.to ?? session.startedAt,
+  };
+}
