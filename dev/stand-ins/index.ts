@@ -5,6 +5,7 @@ import { createBattery } from './battery';
 import { createFaults } from './faults';
 import { createFiles, receiveFile, type Disk } from './files';
 import { createListeners } from './listeners';
+import { createMonitor } from './monitor';
 import { createSystem } from './system';
 
 export interface GivenFile {
@@ -39,10 +40,17 @@ export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
     picker: { pick: async () => receive(await pickFiles()) },
     inbox: { onReceive: shares.add },
     battery: createBattery(clock, phone.system),
+    monitor: createMonitor(phone.system),
   } satisfies Ports;
 
   const { faults, faulty } = createFaults();
   faulty('Battery', ports.battery, 'power', 'gauge');
+  faulty('Thermal state', ports.monitor, 'thermal');
+  faulty('CPU', ports.monitor, 'cpu');
+  faulty('Memory', ports.monitor, 'memory');
+  faulty('Frame rate', ports.monitor, 'countFrames');
+  faulty('Network', ports.monitor, 'network');
+  faulty('Free storage', ports.monitor, 'diskSpace');
   faulty('File picker', ports.picker, 'pick');
   faulty('Files', ports.files, 'open');
   faulty('Archives', ports.archives, 'openGzip', 'openZip');

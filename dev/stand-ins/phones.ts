@@ -9,6 +9,7 @@ export const PHONES: Record<Phone['system'], Phone> = {
     systemVersion: '26.3',
     modelName: 'iPhone 15',
     modelId: 'iPhone15,4',
+    screen: { width: 393, height: 852, scale: 3 },
   },
   android: {
     ...COMMON,
@@ -16,5 +17,6 @@ export const PHONES: Record<Phone['system'], Phone> = {
     systemVersion: '16',
     modelName: 'Pixel 8',
     modelId: 'Pixel 8',
+    screen: { width: 1080 / 2.625, height: 2400 / 2.625, scale: 2.625 },
   },
 };

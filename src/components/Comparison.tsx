@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import type { Pair } from '@/domain/pair';
 import { Tag, type TagProps } from './Tag';
 import { Body, Caption, Figure } from './Type';
-
-type Pair<Value> = readonly [Value, Value];
 
 /** The names of the two columns. */
 export function ComparisonHeads({ names }: { names: Pair<string> }) {

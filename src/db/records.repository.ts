@@ -112,3 +112,11 @@ export function correctDesignCapacity(sql: Sql, deviceId: string, mah: number): 
     [mah, mah, deviceId],
   );
 }
+
+export function latestOfThisPhone(sql: Sql): Promise<BatteryRecord | null> {
+  return firstRow(
+    sql,
+    `SELECT * FROM batteryRecord WHERE deviceId = (SELECT id FROM device WHERE isThisPhone)
+     ${NEWEST_FIRST} LIMIT 1`,
+  );
+}

@@ -33,3 +33,16 @@ export async function insertRows<Row extends Record<keyof Row, SqlValue | boolea
 function toSqlValue(value: SqlValue | boolean): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value;
 }
+
+export function updateRow<Changes extends Record<keyof Changes, SqlValue>>(
+  sql: Sql,
+  table: string,
+  id: string,
+  changes: Changes,
+): Promise<void> {
+  const columns = Object.keys(changes) as (keyof Changes & string)[];
+  return sql.run(
+    `UPDATE ${table} SET ${columns.map((column) => `${column} = ?`).join(', ')} WHERE id = ?`,
+    [...columns.map((column) => changes[column]), id],
+  );
+}

@@ -1,9 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CompareRecordsScreen } from '@/screens/battery/CompareRecords.screen';
+import { DesignCapacityScreen } from '@/screens/battery/DesignCapacity.screen';
 import { EditDeviceScreen } from '@/screens/battery/EditDevice.screen';
 import { RecordScreen } from '@/screens/battery/Record.screen';
 import { RecordsScreen } from '@/screens/battery/Records.screen';
 import { TypeReadingScreen } from '@/screens/battery/TypeReading.screen';
+import { CompareChargesScreen } from '@/screens/charging/CompareCharges.screen';
+import { NameChargerScreen } from '@/screens/charging/NameCharger.screen';
+import { SessionScreen } from '@/screens/charging/Session.screen';
+import { DeviceInfoScreen } from '@/screens/device-info/DeviceInfo.screen';
 import { ImportQuestionScreen } from '@/screens/import/ImportQuestion.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
 import { screenBoundary } from './ScreenBoundary';
@@ -26,6 +31,11 @@ export const stack = createNativeStackNavigator({
     CompareRecords: { screen: CompareRecordsScreen, options: { title: 'Compare' } },
     TypeReading: { screen: TypeReadingScreen, options: { title: 'Type a reading' } },
     EditDevice: { screen: EditDeviceScreen, options: { title: 'Device' } },
+    DesignCapacity: { screen: DesignCapacityScreen, options: { title: 'Design capacity' } },
+    Session: SessionScreen,
+    NameCharger: { screen: NameChargerScreen, options: { title: 'Charger' } },
+    CompareCharges: { screen: CompareChargesScreen, options: { title: 'Compare' } },
+    DeviceInfo: { screen: DeviceInfoScreen, options: { title: 'Device Info' } },
   },
 });
 

@@ -3,9 +3,13 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Zap from 'lucide-react-native/icons/zap';
 import { Glyph } from '@/components/Glyph';
 import { BatteryScreen } from '@/screens/battery/Battery.screen';
+import { ChargingScreen } from '@/screens/charging/Charging.screen';
+import { MonitorScreen } from '@/screens/monitor/Monitor.screen';
 import { screenBoundary } from './ScreenBoundary';
 import { TabDock } from './TabDock';
 import { TabSlab } from './TopSlab';
@@ -29,5 +33,7 @@ export const tabs = createBottomTabNavigator({
   screenOptions: { header: ({ route }) => <TabSlab title={route.name} /> },
   screens: {
     Battery: { screen: BatteryScreen, options: withIcon(BatteryMedium) },
+    Charging: { screen: ChargingScreen, options: withIcon(Zap) },
+    Monitor: { screen: MonitorScreen, options: withIcon(Activity) },
   },
 });

@@ -6,6 +6,7 @@ import { databaseFile } from './database-file';
 import { files, picker } from './files';
 import { inbox } from './inbox';
 import { keyValue } from './key-value';
+import { monitor } from './monitor';
 import { phone } from './phone';
 import { shareSheet } from './share-sheet';
 import { system } from './system';
@@ -22,4 +23,5 @@ export const phonePorts: Ports = {
   inbox,
   shareSheet,
   battery,
+  monitor,
 };

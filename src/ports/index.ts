@@ -4,6 +4,7 @@ import type { BatterySource } from './battery';
 import type { Clock } from './clock';
 import type { FilePicker, Files, ShareInbox, ShareSheet } from './files';
 import type { KeyValueStore } from './key-value';
+import type { MonitorSource } from './monitor';
 import type { DatabaseFile } from './sql';
 import type { System } from './system';
 
@@ -20,4 +21,5 @@ export interface Ports {
   inbox: ShareInbox;
   shareSheet: ShareSheet;
   battery: BatterySource;
+  monitor: MonitorSource;
 }

@@ -38,3 +38,28 @@ export async function answerWithin<Value>(
     cancelTimer();
   }
 }
+
+/** A clock whose pending timers can all be cleared at once. */
+export function stoppable(clock: Clock) {
+  const pending = new Set<() => void>();
+  let isStopped = false;
+  return {
+    ...clock,
+    after(delayMs: number, callback: () => void) {
+      const cancel = clock.after(delayMs, () => {
+        pending.delete(cancel);
+        callback();
+      });
+      pending.add(cancel);
+      return () => {
+        pending.delete(cancel);
+        cancel();
+      };
+    },
+    stop() {
+      isStopped = true;
+      for (const cancel of pending) cancel();
+    },
+    isStopped: () => isStopped,
+  };
+}

@@ -25,7 +25,10 @@ export function reads<Value, Arg = void>(
   service: Service<Value, Arg>,
   ...subjects: Subject[]
 ) {
-  return build.query<Value, Arg>({ queryFn: run(service, FAILURES.read), providesTags: subjects });
+  return build.query<Value, NoInfer<Arg>>({
+    queryFn: run(service, FAILURES.read),
+    providesTags: subjects,
+  });
 }
 
 export function readsPages<Item, Arg = void>(
@@ -33,7 +36,7 @@ export function readsPages<Item, Arg = void>(
   service: (context: ServiceContext, page: number, arg: Arg) => Promise<Item[]>,
   subject: Subject,
 ) {
-  return build.infiniteQuery<Item[], Arg, number>({
+  return build.infiniteQuery<Item[], NoInfer<Arg>, number>({
     queryFn: run(
       (context, { pageParam, queryArg }) => service(context, pageParam, queryArg),
       FAILURES.read,
@@ -65,7 +68,7 @@ export function acts<Value, Arg = void>(
   whenFailed: string,
   ...subjects: Subject[]
 ) {
-  return build.mutation<Value, Arg>({
+  return build.mutation<Value, NoInfer<Arg>>({
     queryFn: run(service, whenFailed),
     invalidatesTags: subjects,
   });

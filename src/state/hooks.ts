@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { createFormat } from '@/domain/format';
 import type { ServiceContext } from '@/services/context';
@@ -39,9 +39,4 @@ const selectFormat = createSelector(
 export function useFormat() {
   const { phone } = useServices();
   return useAppSelector((state) => selectFormat(state, phone));
-}
-
-export function useIsInFront(): boolean {
-  const { system } = useServices();
-  return useSyncExternalStore(system.onFrontChange, system.isInFront);
 }

@@ -11,6 +11,9 @@ import { persistReducer, persistStore } from 'redux-persist';
 import type { KeyValueStore } from '@/ports/key-value';
 import type { ServiceContext } from '@/services/context';
 import { api } from './api';
+import { chargingApi } from './charging.api';
+import { listenForCharging } from './charging.listener';
+import { chargingSlice } from './charging.slice';
 import { listenForFailures } from './failures.listener';
 import { listenForImports } from './import.listener';
 import { importSlice } from './import.slice';
@@ -25,6 +28,7 @@ function createReducer(keyValue: KeyValueStore) {
   return combineReducers({
     api: api.reducer,
     import: importSlice.reducer,
+    charging: chargingSlice.reducer,
     preferences: persistReducer({ key: 'preferences', storage }, preferencesSlice.reducer),
   });
 }
@@ -41,6 +45,7 @@ export async function createStore(context: ServiceContext) {
   });
   listenForFailures(listeners.startListening);
   listenForImports(listeners.startListening);
+  listenForCharging(listeners.startListening);
 
   const store = configureStore({
     reducer: createReducer(context.keyValue),
@@ -55,5 +60,6 @@ export async function createStore(context: ServiceContext) {
         .concat(api.middleware),
   });
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  void store.dispatch(chargingApi.endpoints.closeInterrupted.initiate());
   return store;
 }

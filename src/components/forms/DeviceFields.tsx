@@ -1,6 +1,7 @@
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { LONGEST_NAME, type deviceForm } from '@/domain/battery/forms';
+import type { deviceForm } from '@/domain/battery/forms';
+import { LONGEST_NAME } from '@/domain/names';
 import { Group } from '../Group';
 import { CheckField, Field } from './Field';
 

@@ -1,4 +1,7 @@
 import { battery } from './001-battery';
+import { charging } from './002-charging';
+import { inspection } from './003-inspection';
+import { media } from './004-media';
 
 /** A database's `user_version` counts how many of these it has had. Never edit a released one. */
-export const MIGRATIONS = [battery];
+export const MIGRATIONS = [battery, charging, inspection, media];

@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import { parseInstant } from '@/domain/import/plain/instant';
 import { parseQuantity, type QuantityName } from '@/domain/import/plain/quantity';
+import { nameForm } from '@/domain/names';
 import { capacitiesAgree, type Capacities } from './health';
-
-export const LONGEST_NAME = 60;
 
 const CAPACITY_HELP = 'Enter a capacity in mAh, such as 3349.';
 const DISAGREE = {
   path: ['designCapacityMah'],
   message: 'That is too far from the full charge capacity to be the same battery.',
 };
-
-export const nameField = z.string().trim().min(1, 'Enter a name.');
 
 /** Typed figures are read by the same rules as those in a file. */
 function figure(name: QuantityName, help: string, unit = '') {
@@ -28,14 +25,17 @@ function optional<Value>(field: z.ZodType<Value, string>) {
     .pipe(field.nullable());
 }
 
+export const designCapacityForm = z.object({
+  designCapacityMah: figure('designCapacityMah', CAPACITY_HELP),
+});
+
 export function typedReadingForm(temperatureUnit: string, now: number) {
   const pastDate = z
     .string()
     .transform((text): unknown => parseInstant(text))
     .pipe(z.number('Write the date as YYYY-MM-DD.').max(now, 'That date is in the future.'));
-  return z
-    .object({
-      designCapacityMah: figure('designCapacityMah', CAPACITY_HELP),
+  return designCapacityForm
+    .extend({
       fullChargeCapacityMah: figure('fullChargeCapacityMah', CAPACITY_HELP),
       cycleCount: figure('cycleCount', 'Enter the number of cycles, such as 412.'),
       voltageMv: optional(figure('voltageMv', 'Enter a voltage such as 3.85.')),
@@ -52,11 +52,7 @@ export function typedReadingForm(temperatureUnit: string, now: number) {
 export function deviceForm(fullChargeCapacityMah: number | null) {
   const fitsBattery = ({ designCapacityMah }: Pick<Capacities, 'designCapacityMah'>) =>
     fullChargeCapacityMah === null || capacitiesAgree({ designCapacityMah, fullChargeCapacityMah });
-  return z
-    .object({
-      name: nameField,
-      designCapacityMah: figure('designCapacityMah', CAPACITY_HELP),
-      isThisPhone: z.boolean(),
-    })
+  return designCapacityForm
+    .extend({ ...nameForm.shape, isThisPhone: z.boolean() })
     .refine(fitsBattery, DISAGREE);
 }

@@ -1,40 +1,38 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { ComparisonHeads, ComparisonRow } from '@/components/Comparison';
 import { Group } from '@/components/Group';
-import { Loaded } from '@/components/Loaded';
+import { LoadedPair } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { mapPair, type Pair } from '@/domain/pair';
 import type { RecordDetail } from '@/services/battery/records.service';
 import { useRecordQuery } from '@/state/battery.api';
 import { useFormat } from '@/state/hooks';
 import { MEASURES, writeChange } from './measures';
 
-export function CompareRecordsScreen({ route }: StaticScreenProps<{ ids: [string, string] }>) {
-  const firstQuery = useRecordQuery(route.params.ids[0]);
-  const secondQuery = useRecordQuery(route.params.ids[1]);
+export function CompareRecordsScreen({ route }: StaticScreenProps<{ ids: Pair<string> }>) {
+  const [firstId, secondId] = route.params.ids;
   return (
-    <Loaded query={firstQuery}>
-      {(first) => (
-        <Loaded query={secondQuery}>
-          {(second) => first && second && <Compared first={first} second={second} />}
-        </Loaded>
+    <LoadedPair queries={[useRecordQuery(firstId), useRecordQuery(secondId)]}>
+      {([a, b]) => (
+        <Compared sides={a.record.measuredAt <= b.record.measuredAt ? [a, b] : [b, a]} />
       )}
-    </Loaded>
+    </LoadedPair>
   );
 }
 
-function Compared({ first, second }: { first: RecordDetail; second: RecordDetail }) {
+function Compared({ sides }: { sides: Pair<RecordDetail> }) {
   const format = useFormat();
-  const isInOrder = first.record.measuredAt <= second.record.measuredAt;
-  const [earlier, later] = isInOrder ? [first, second] : [second, first];
-  const head = ({ record, device }: RecordDetail) =>
-    `${format.date(record.measuredAt)}\n${device.name}`;
+  const names = mapPair(
+    sides,
+    ({ record, device }) => `${format.date(record.measuredAt)}\n${device.name}`,
+  );
 
   return (
     <Page>
-      <ComparisonHeads names={[head(earlier), head(later)]} />
+      <ComparisonHeads names={names} />
       <Group>
         {Object.values(MEASURES).map((measure) => {
-          const [from, to] = [measure.of(earlier.record), measure.of(later.record)];
+          const [from, to] = mapPair(sides, ({ record }) => measure.of(record));
           const change = writeChange(measure, from, to, format);
           return (
             <ComparisonRow

@@ -6,3 +6,7 @@ export async function readPower({ battery, clock }: Needs<'battery' | 'clock'>):
   const power = await answerWithin(clock, READING_LIMIT_MS, () => battery.power());
   return power ?? { levelPct: null, state: null };
 }
+
+export function readRawGauge({ battery, clock }: Needs<'battery' | 'clock'>) {
+  return answerWithin(clock, READING_LIMIT_MS, () => battery.gauge());
+}

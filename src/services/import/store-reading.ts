@@ -8,7 +8,7 @@ import type { BatteryRecord } from '@/domain/battery/record';
 import type { UsageSpan } from '@/domain/drain/usage';
 import { allUsage, type DatedFindings } from '@/domain/import/findings';
 import { recordsFrom, samplesFrom, type Origin } from '@/domain/import/records-from';
-import { unusedName } from '@/domain/text';
+import { unusedName } from '@/domain/names';
 import { utcDay } from '@/domain/time';
 import type { Sql } from '@/ports/sql';
 

@@ -1,3 +1,5 @@
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import { Explainer } from '@/components/Explainer';
 import { Guide } from '@/components/import/Guide';
 import { ANALYTICS_GUIDE, BUG_REPORT_GUIDE } from '@/components/import/guides';
 import { Remark } from '@/components/Remark';
@@ -5,16 +7,25 @@ import { DISCLAIMERS } from '@/domain/disclaimers';
 import { useServices } from '@/state/hooks';
 import { AddReading } from './AddReading';
 
+const WELCOMES = {
+  ios: {
+    text: 'One analytics log shows its health, what drains it and how long it lasts.',
+    guide: { name: 'How to export a log', steps: ANALYTICS_GUIDE },
+  },
+  android: {
+    text: 'Get an estimate in one tap. A bug report adds the exact figure and what drains it.',
+    guide: { name: 'How to make a bug report', steps: BUG_REPORT_GUIDE },
+  },
+};
+
 export function FirstRun() {
-  const { phone } = useServices();
+  const { text, guide } = WELCOMES[useServices().phone.system];
   return (
     <>
-      {phone.system === 'ios' ? (
-        <Guide name="See how worn your battery is" steps={ANALYTICS_GUIDE} />
-      ) : (
-        <Guide name="For drain and exact wear" steps={BUG_REPORT_GUIDE} />
-      )}
-      <AddReading />
+      <Explainer icon={BatteryMedium} title="How worn is your battery?" text={text}>
+        <AddReading />
+      </Explainer>
+      <Guide {...guide} />
       <Remark>{DISCLAIMERS.privacy}</Remark>
     </>
   );

@@ -1,0 +1,77 @@
+import { nanoid } from 'nanoid/non-secure';
+import {
+  insertSample,
+  insertSession,
+  runningSessions,
+  samplesOf,
+  updateSession,
+} from '@/db/charging.repository';
+import { latestOfThisPhone } from '@/db/records.repository';
+import { curveOf, EMPTY_CURVE, extendCurve } from '@/domain/charging/plateaus';
+import { chargeResult, closed, type Charge, type ChargeSession } from '@/domain/charging/session';
+import type { Sql } from '@/ports/sql';
+import { readPower } from '../battery/power.service';
+import type { Needs } from '../context';
+import { takeSamples } from './sampler';
+
+type Context = Needs<'db' | 'battery' | 'clock' | 'system'>;
+
+export type SessionOutcome = 'ended' | 'unplugged' | 'noLevel';
+
+/** Runs one session from Start to its end. Each sample is saved as it is taken. */
+export async function runSession(
+  context: Context,
+  stop: AbortSignal,
+  onSample: (charge: Charge) => void,
+): Promise<SessionOutcome> {
+  const { db, clock, system } = context;
+  const { levelPct, state } = await readPower(context);
+  if (state === 'unplugged') return 'unplugged';
+  if (levelPct === null) return 'noLevel';
+
+  const session = await db.write((sql) => openSession(sql, clock.now()));
+  const letScreenLock = system.keepAwake('charging');
+  let curve = EMPTY_CURVE;
+  try {
+    for await (const sample of takeSamples(context, session.startedAt, stop)) {
+      await db.write((sql) => insertSample(sql, session.id, sample));
+      curve = extendCurve(curve, sample);
+      onSample({ session: { ...session, ...chargeResult(curve, session) }, curve });
+    }
+  } finally {
+    letScreenLock();
+    await db.write((sql) => updateSession(sql, closed(session, curve)));
+  }
+  return 'ended';
+}
+
+async function openSession(sql: Sql, startedAt: number): Promise<ChargeSession> {
+  const record = await latestOfThisPhone(sql);
+  const reference = {
+    capacityMah: record?.fullChargeCapacityMah ?? null,
+    voltageMv: record?.voltageMv ?? null,
+    voltageMinMv: record?.voltageMinMv ?? null,
+    voltageMaxMv: record?.voltageMaxMv ?? null,
+  };
+  const session: ChargeSession = {
+    id: nanoid(),
+    startedAt,
+    endedAt: null,
+    state: 'running',
+    chargerName: null,
+    referenceRecordId: record?.id ?? null,
+    ...reference,
+    ...chargeResult(EMPTY_CURVE, reference),
+  };
+  await insertSession(sql, session);
+  return session;
+}
+
+/** Run at launch: a session that a force-quit cut off closes at its last plugged sample. */
+export function closeInterrupted({ db }: Needs<'db'>): Promise<void> {
+  return db.write(async (sql) => {
+    for (const session of await runningSessions(sql)) {
+      await updateSession(sql, closed(session, curveOf(await samplesOf(sql, session.id))));
+    }
+  });
+}
