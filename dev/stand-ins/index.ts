@@ -4,6 +4,7 @@ import { createArchives } from './archives';
 import { createBattery } from './battery';
 import { createFaults } from './faults';
 import { createFiles, receiveFile, type Disk } from './files';
+import { createHardware } from './hardware';
 import { createListeners } from './listeners';
 import { createMonitor } from './monitor';
 import { createSystem } from './system';
@@ -32,8 +33,10 @@ export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
   const receive = (given: GivenFile[]) =>
     given.map(({ name, content }) => receiveFile(disk, name, content));
 
+  const hardware = createHardware(clock, phone.system);
   const ports = {
     ...host,
+    ...hardware.ports,
     system: createSystem(openSettings),
     files: createFiles(disk),
     archives: createArchives(disk),
@@ -51,10 +54,22 @@ export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
   faulty('Frame rate', ports.monitor, 'countFrames');
   faulty('Network', ports.monitor, 'network');
   faulty('Free storage', ports.monitor, 'diskSpace');
+  faulty('Sensors', ports.sensors, 'check');
+  faulty('Brightness', ports.display, 'brighten');
+  faulty('Speaker', ports.audio, 'playTone');
+  faulty('Microphone', ports.audio, 'record');
+  faulty('Vibration', ports.vibrator, 'play');
+  faulty('Volume', ports.volume, 'get');
   faulty('File picker', ports.picker, 'pick');
   faulty('Files', ports.files, 'open');
   faulty('Archives', ports.archives, 'openGzip', 'openZip');
   faulty('Share sheet', ports.shareSheet, 'shareText', 'sharePdf');
 
-  return { ports, faults, disk, shareToApp: (given: GivenFile[]) => shares.emit(receive(given)) };
+  return {
+    ports,
+    hardware,
+    faults,
+    disk,
+    shareToApp: (given: GivenFile[]) => shares.emit(receive(given)),
+  };
 }

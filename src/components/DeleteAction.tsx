@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Action } from './Action';
@@ -33,4 +34,20 @@ export function DeleteAction({ label, consequence, isDisabled, onConfirm }: Dele
       )}
     </>
   );
+}
+
+interface DeleteAndLeaveProps extends Pick<DeleteActionProps, 'label' | 'consequence'> {
+  onDelete(): Promise<{ error?: unknown }>;
+}
+
+/** Deletes what a detail screen shows, and leaves the screen if that worked. */
+export function DeleteAndLeave({ onDelete, ...wording }: DeleteAndLeaveProps) {
+  const navigation = useNavigation();
+
+  async function deleteAndLeave() {
+    const { error } = await onDelete();
+    if (!error) navigation.goBack();
+  }
+
+  return <DeleteAction {...wording} onConfirm={deleteAndLeave} />;
 }

@@ -11,6 +11,9 @@ import { SessionScreen } from '@/screens/charging/Session.screen';
 import { DeviceInfoScreen } from '@/screens/device-info/DeviceInfo.screen';
 import { ImportQuestionScreen } from '@/screens/import/ImportQuestion.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
+import { AutoCheckScreen } from '@/screens/tests/AutoCheck.screen';
+import { ManualTestScreen } from '@/screens/tests/ManualTest.screen';
+import { ReportScreen } from '@/screens/tests/Report.screen';
 import { screenBoundary } from './ScreenBoundary';
 import { tabs } from './tabs';
 import { PushedSlab } from './TopSlab';
@@ -35,6 +38,9 @@ export const stack = createNativeStackNavigator({
     Session: SessionScreen,
     NameCharger: { screen: NameChargerScreen, options: { title: 'Charger' } },
     CompareCharges: { screen: CompareChargesScreen, options: { title: 'Compare' } },
+    AutoCheck: { screen: AutoCheckScreen, options: { title: 'Auto Check' } },
+    ManualTest: { screen: ManualTestScreen, options: { title: 'Manual test' } },
+    Report: ReportScreen,
     DeviceInfo: { screen: DeviceInfoScreen, options: { title: 'Device Info' } },
   },
 });

@@ -5,11 +5,13 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Zap from 'lucide-react-native/icons/zap';
 import { Glyph } from '@/components/Glyph';
 import { BatteryScreen } from '@/screens/battery/Battery.screen';
 import { ChargingScreen } from '@/screens/charging/Charging.screen';
 import { MonitorScreen } from '@/screens/monitor/Monitor.screen';
+import { TestsScreen } from '@/screens/tests/Tests.screen';
 import { screenBoundary } from './ScreenBoundary';
 import { TabDock } from './TabDock';
 import { TabSlab } from './TopSlab';
@@ -35,5 +37,6 @@ export const tabs = createBottomTabNavigator({
     Battery: { screen: BatteryScreen, options: withIcon(BatteryMedium) },
     Charging: { screen: ChargingScreen, options: withIcon(Zap) },
     Monitor: { screen: MonitorScreen, options: withIcon(Activity) },
+    Tests: { screen: TestsScreen, options: withIcon(ClipboardCheck) },
   },
 });

@@ -1,15 +1,21 @@
 import type { Ports } from '@/ports';
 import { archives } from './archives';
+import { audio } from './audio';
 import { battery } from './battery';
+import { camera } from './camera';
 import { systemClock } from './clock';
 import { databaseFile } from './database-file';
+import { display } from './display';
 import { files, picker } from './files';
 import { inbox } from './inbox';
 import { keyValue } from './key-value';
 import { monitor } from './monitor';
 import { phone } from './phone';
+import { sensors } from './sensors';
 import { shareSheet } from './share-sheet';
 import { system } from './system';
+import { vibrator } from './vibrator';
+import { volume } from './volume';
 
 export const phonePorts: Ports = {
   phone,
@@ -24,4 +30,10 @@ export const phonePorts: Ports = {
   shareSheet,
   battery,
   monitor,
+  display,
+  camera,
+  audio,
+  vibrator,
+  volume,
+  sensors,
 };

@@ -3,13 +3,14 @@ import type { Archives } from './archives';
 import type { BatterySource } from './battery';
 import type { Clock } from './clock';
 import type { FilePicker, Files, ShareInbox, ShareSheet } from './files';
+import type { Hardware } from './hardware';
 import type { KeyValueStore } from './key-value';
 import type { MonitorSource } from './monitor';
 import type { DatabaseFile } from './sql';
 import type { System } from './system';
 
 /** Everything that the app needs from the phone. An entry point hands it to `<App>`. */
-export interface Ports {
+export interface Ports extends Hardware {
   phone: Phone;
   system: System;
   clock: Clock;

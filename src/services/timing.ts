@@ -63,3 +63,10 @@ export function stoppable(clock: Clock) {
     isStopped: () => isStopped,
   };
 }
+
+export function untilAborted(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) resolve();
+    else signal.addEventListener('abort', () => resolve());
+  });
+}

@@ -1,8 +1,13 @@
 import { readDeviceState } from '@/services/monitor/snapshot.service';
-import { api, reads } from './api';
+import { acts, api, reads } from './api';
 
-export const { useDeviceStateQuery } = api.injectEndpoints({
+export const { useDeviceStateQuery, useOpenSettingsMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     deviceState: reads(build, readDeviceState),
+    openSettings: acts(
+      build,
+      ({ system }) => system.openSettings(),
+      'Open the Settings app, and look for Cellgauge.',
+    ),
   }),
 });

@@ -1,5 +1,6 @@
 /** `paused` is plugged in and not charging, as when a phone holds at 80%. */
-export type PowerState = 'unplugged' | 'charging' | 'paused' | 'full';
+export const POWER_STATES = ['unplugged', 'charging', 'paused', 'full'] as const;
+export type PowerState = (typeof POWER_STATES)[number];
 
 export interface Power {
   /** In whole percent. */

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { Action } from '@/components/Action';
-import { DeleteAction } from '@/components/DeleteAction';
+import { DeleteAndLeave } from '@/components/DeleteAction';
 import { Group } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
@@ -17,11 +17,6 @@ export function RecordScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const navigation = useNavigation();
   const [removeRecord] = useRemoveRecordMutation();
-
-  async function remove() {
-    const { error } = await removeRecord(id);
-    if (!error) navigation.goBack();
-  }
 
   return (
     <Loaded query={useRecordQuery(id)}>
@@ -42,10 +37,10 @@ export function RecordScreen({ route }: StaticScreenProps<{ id: string }>) {
                 navigation.navigate('Records', { deviceId: found.device.id, compareWith: id })
               }
             />
-            <DeleteAction
+            <DeleteAndLeave
               label="Delete record"
               consequence="Its drain samples go with it. Past charging results stay as they are."
-              onConfirm={remove}
+              onDelete={() => removeRecord(id)}
             />
           </Page>
         )

@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Plug from 'lucide-react-native/icons/plug';
 import { useState } from 'react';
-import { DeleteAction } from '@/components/DeleteAction';
+import { DeleteAndLeave } from '@/components/DeleteAction';
 import { Group } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
@@ -31,11 +31,6 @@ function Details({ charge }: { charge: Charge }) {
   const [removeSession] = useRemoveSessionMutation();
   const [isPicking, setIsPicking] = useState(false);
 
-  async function remove() {
-    const { error } = await removeSession(id);
-    if (!error) navigation.goBack();
-  }
-
   return (
     <Page>
       <ChargeCards title={format.dateTime(startedAt)} charge={charge} />
@@ -49,10 +44,10 @@ function Details({ charge }: { charge: Charge }) {
         <Row icon={Columns2} title="Compare with another" onPress={() => setIsPicking(true)} />
       </Group>
       <Yardsticks />
-      <DeleteAction
+      <DeleteAndLeave
         label="Delete session"
         consequence="Its samples go with it."
-        onConfirm={remove}
+        onDelete={() => removeSession(id)}
       />
       {isPicking && <OtherSessionSheet id={id} onClose={() => setIsPicking(false)} />}
     </Page>

@@ -1,0 +1,27 @@
+import type { Volume } from '@/ports/hardware';
+
+// Merely loading the library takes over the iOS audio session, so it waits for the Buttons test.
+const library = async () => (await import('react-native-volume-manager')).VolumeManager;
+
+export const volume: Volume = {
+  async get() {
+    const manager = await library();
+    return (await manager.getVolume()).volume;
+  },
+  async set(value) {
+    const manager = await library();
+    await manager.setVolume(value);
+  },
+  async watch(listener) {
+    const manager = await library();
+    // With the system's slider hidden, Android's keys always move the media volume.
+    await manager.showNativeVolumeUI({ enabled: false });
+    const subscription = manager.addVolumeListener(({ volume: value, type = 'music' }) => {
+      if (type === 'music') listener(value);
+    });
+    return async () => {
+      subscription.remove();
+      await manager.showNativeVolumeUI({ enabled: true });
+    };
+  },
+};

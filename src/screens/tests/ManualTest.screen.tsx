@@ -1,0 +1,34 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Loaded } from '@/components/Loaded';
+import { firstUntested, type Report, type TestItem } from '@/domain/inspection/report';
+import { useServices } from '@/state/hooks';
+import { useReportQuery } from '@/state/reports.api';
+import { ItemStep } from './components/ItemStep';
+
+/** Steps through a report's untested items, or with `retest` repeats just that one. */
+export function ManualTestScreen({
+  route,
+}: StaticScreenProps<{ reportId: string; retest?: TestItem }>) {
+  const { reportId, retest } = route.params;
+  const { system } = useServices();
+  const query = useReportQuery(reportId);
+  useEffect(() => system.keepAwake('tests'), [system]);
+
+  return (
+    <Loaded query={query}>{(report) => report && <Steps report={report} retest={retest} />}</Loaded>
+  );
+}
+
+function Steps({ report, retest }: { report: Report; retest?: TestItem }) {
+  const navigation = useNavigation();
+  const [item, setItem] = useState(retest ?? firstUntested(report.items));
+
+  useEffect(() => {
+    if (item === null) navigation.dispatch(StackActions.popTo('Report', { id: report.id }));
+  }, [item, navigation, report.id]);
+
+  if (item === null) return null;
+  const next = retest ? null : firstUntested(report.items.filter((other) => other.item !== item));
+  return <ItemStep key={item} reportId={report.id} item={item} onDone={() => setItem(next)} />;
+}

@@ -1,0 +1,47 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Power from 'lucide-react-native/icons/power';
+import { useEffect, useState } from 'react';
+import { Panel } from '@/components/Panel';
+import { watchVolumeKeys } from '@/services/inspection/hardware.service';
+import { useFormat, useServices } from '@/state/hooks';
+import { NoAnswer } from '../components/NoAnswer';
+import { useHardware } from '../hooks/use-hardware';
+import { Lamp, Lamps } from './Lamp';
+
+export function ButtonsTrial() {
+  const { system } = useServices();
+  const format = useFormat();
+  const [presses, setPresses] = useState({ up: 0, down: 0 });
+  const [hasReturned, setHasReturned] = useState(false);
+  const { hasFailed } = useHardware(watchVolumeKeys, (key) =>
+    setPresses((before) => ({ ...before, [key]: before[key] + 1 })),
+  );
+
+  // No app is told of the side button. A lock shows only as leaving the screen and coming back.
+  useEffect(() => system.onFrontChange(setHasReturned), [system]);
+
+  const pressed = (count: number) => (count > 0 ? `Pressed ${format.count(count, 'time')}` : null);
+  return (
+    <Panel>
+      <Lamps>
+        <Lamp icon={Plus} label="Volume up" activity={pressed(presses.up)} whenIdle="Waiting" />
+        <Lamp
+          icon={Minus}
+          label="Volume down"
+          activity={pressed(presses.down)}
+          whenIdle="Waiting"
+        />
+      </Lamps>
+      <Lamps>
+        <Lamp
+          icon={Power}
+          label="Side button"
+          activity={hasReturned ? 'You left and came back. Did one press lock it?' : null}
+          whenIdle="Lock the phone, then unlock it"
+        />
+      </Lamps>
+      {hasFailed && <NoAnswer />}
+    </Panel>
+  );
+}
