@@ -140,7 +140,7 @@ function balloons(palette: Palette, between: Between): Shape[] {
   return [...forest(palette, between), ...flying];
 }
 
-function boats({ land, light }: Palette, between: Between): Shape[] {
+function boats({ sky, land, light }: Palette, between: Between): Shape[] {
   const ripples = range(24).map(() =>
     oval(light, between(0, 125), between(64, 90), between(2, 5), 0.25),
   );
@@ -152,5 +152,5 @@ function boats({ land, light }: Palette, between: Between): Shape[] {
       peak(colour, x + size * 0.3, y - size * 0.16, size * 0.5, size),
     ];
   });
-  return [box(land[2], -20, 61, 160, 50), ...ripples, ...sailing];
+  return [box(sky[0], -20, 61, 160, 50), ...ripples, ...sailing];
 }

@@ -1,5 +1,6 @@
 import { halve } from './grey';
 import { pixelHash } from './hash';
+import type { ListedItem } from './item';
 import { looksPrinted } from './print';
 import { markedShare, packedReliefBytes, packRelief, unpackRelief, type Relief } from './relief';
 import { measureSharpness } from './sharpness';
@@ -22,12 +23,14 @@ export interface Fingerprint {
   sketch: Uint8Array | null;
 }
 
+type Size = Pick<ListedItem, 'widthPx' | 'heightPx'>;
+
 export interface Sketch {
   fine: Relief;
   coarse: Relief;
 }
 
-export function takeFingerprint(pixels: Uint8Array): Fingerprint {
+export function takeFingerprint(pixels: Uint8Array, original: Size): Fingerprint {
   const thumbnail = { side: THUMBNAIL_SIDE_PX, pixels };
   const half = halve(thumbnail);
   const fine = halve(half);
@@ -37,7 +40,7 @@ export function takeFingerprint(pixels: Uint8Array): Fingerprint {
   const isComparable = markedShare(fineRelief) >= MIN_MARKED_SHARE && !looksPrinted(thumbnail);
   return {
     hash: pixelHash(coarse),
-    sharpness: measureSharpness(half),
+    sharpness: wasEnlarged(original) ? null : measureSharpness(half),
     sketch: isComparable ? join(fineRelief, packRelief(coarse, COARSE.radiusPx)) : null,
   };
 }
@@ -47,6 +50,11 @@ export function unpackSketch(packed: Uint8Array): Sketch {
     fine: unpackRelief(packed, FINE.sidePx),
     coarse: unpackRelief(packed.subarray(packedReliefBytes(FINE.sidePx)), COARSE.sidePx),
   };
+}
+
+/** The thumbnail of a small picture is soft, however sharp the picture is. */
+function wasEnlarged({ widthPx, heightPx }: Size): boolean {
+  return Math.min(widthPx ?? Infinity, heightPx ?? Infinity) < THUMBNAIL_SIDE_PX;
 }
 
 function join(first: Uint8Array, second: Uint8Array): Uint8Array {

@@ -4,19 +4,28 @@ export interface Grey {
   pixels: Uint8Array;
 }
 
-/** Averages each 2 × 2 square. */
+const EVEN_BYTES = 0x00ff00ff;
+const ROUNDING = 0x00020002;
+
+/**
+ * Averages each 2 × 2 square. Without a JIT each read is costly, so one read takes four pixels, and
+ * the two halves of one number add up two squares at once.
+ */
 export function halve({ side, pixels }: Grey): Grey {
-  // Without a JIT each read is costly, so one takes two pixels. The copy aligns them.
-  const pairs = new Uint16Array(new Uint8Array(pixels).buffer);
-  const halfSide = side / 2;
-  const halved = new Uint8Array(halfSide * halfSide);
-  for (let y = 0, next = 0; y < halfSide; y++) {
-    const rowEnd = y * side + halfSide;
-    for (let at = y * side; at < rowEnd; at++) {
-      const upper = pairs[at]!;
-      const lower = pairs[at + halfSide]!;
-      halved[next++] = ((upper & 0xff) + (upper >> 8) + (lower & 0xff) + (lower >> 8) + 2) >> 2;
+  // The copy starts at a multiple of four bytes, which the original need not.
+  const fours = new Int32Array(new Uint8Array(pixels).buffer);
+  const foursPerRow = side / 4;
+  const pairs = new Uint16Array(fours.length / 2);
+  for (let rowStart = 0, next = 0; rowStart < fours.length; rowStart += 2 * foursPerRow) {
+    const rowEnd = rowStart + foursPerRow;
+    for (let at = rowStart; at < rowEnd; at++) {
+      const upper = fours[at]!;
+      const lower = fours[at + foursPerRow]!;
+      const lefts = (upper & EVEN_BYTES) + (lower & EVEN_BYTES);
+      const rights = ((upper >> 8) & EVEN_BYTES) + ((lower >> 8) & EVEN_BYTES);
+      const means = ((lefts + rights + ROUNDING) >> 2) & EVEN_BYTES;
+      pairs[next++] = means | (means >> 8);
     }
   }
-  return { side: halfSide, pixels: halved };
+  return { side: side / 2, pixels: new Uint8Array(pairs.buffer) };
 }

@@ -3,11 +3,12 @@ import { bestFit, countMarks, type Fit, type Patch, type Shift } from './alignme
 import type { Sketch } from './fingerprint';
 import { WINDOW_PX } from './relief';
 
+// Most similar photos have hardly moved. A search near by settles those at a fifth of the cost.
+const NEAR_SEARCH = { viewReachPx: 2, blockReachPx: 1, minViewCorrelation: 0.35 };
+const SETTLED_LIKENESS = 0.55;
 // Between retakes the whole view moves by up to a quarter, and its parts by a sixteenth more.
-const VIEW_REACH_PX = 8;
-const BLOCK_REACH_PX = 4;
-// Most unrelated pairs of the test set stop here, before the costly part.
-const MIN_VIEW_CORRELATION = 0.125;
+// Most unrelated pairs of the test set stop at the view's correlation, before the costly part.
+const WIDE_SEARCH = { viewReachPx: 8, blockReachPx: 4, minViewCorrelation: 0.125 };
 // A few marks agree by chance, so each correlation is taken as if this many more did not.
 const VIEW_DOUBT_PX = 200;
 const BLOCK_DOUBT_PX = 30;
@@ -26,23 +27,29 @@ interface BlockMatch {
 
 /** How well two pictures agree once lined up: about 1.1 if equal, under 0.35 if unrelated. */
 export function measureLikeness(a: Sketch, b: Sketch): number {
-  const view = { a: a.coarse, b: b.coarse, left: 0, top: 0, side: a.coarse.side };
-  const viewFit = bestFit(view, { dx: 0, dy: 0 }, VIEW_REACH_PX);
-  if (correlation(view, viewFit, VIEW_DOUBT_PX) < MIN_VIEW_CORRELATION) return 0;
+  const likeness = search(a, b, NEAR_SEARCH);
+  return likeness >= SETTLED_LIKENESS ? likeness : search(a, b, WIDE_SEARCH);
+}
 
-  const blocks = matchBlocks(a, b, { dx: 2 * viewFit.dx, dy: 2 * viewFit.dy });
+function search(a: Sketch, b: Sketch, limits: typeof WIDE_SEARCH): number {
+  const view = { a: a.coarse, b: b.coarse, left: 0, top: 0, side: a.coarse.side };
+  const viewFit = bestFit(view, { dx: 0, dy: 0 }, limits.viewReachPx);
+  if (correlation(view, viewFit, VIEW_DOUBT_PX) < limits.minViewCorrelation) return 0;
+
+  const shift = { dx: 2 * viewFit.dx, dy: 2 * viewFit.dy };
+  const blocks = matchBlocks(a, b, shift, limits.blockReachPx);
   if (blocks.length < MIN_BLOCKS) return 0;
 
   const agreement = mean(blocks, ({ patch, fit }) => correlation(patch, fit, BLOCK_DOUBT_PX)) ?? 0;
   return agreement + (TOGETHER_WEIGHT * countMovedTogether(blocks)) / TOUCHING_PAIRS_OF_16_BLOCKS;
 }
 
-function matchBlocks(a: Sketch, b: Sketch, shift: Shift): BlockMatch[] {
+function matchBlocks(a: Sketch, b: Sketch, shift: Shift, reachPx: number): BlockMatch[] {
   const starts = range(0, a.fine.side, WINDOW_PX);
   return cross(starts, starts)
     .map(([top, left]) => ({ a: a.fine, b: b.fine, left, top, side: WINDOW_PX }))
     .filter((patch) => isTelling(patch, shift))
-    .map((patch) => ({ patch, fit: bestFit(patch, shift, BLOCK_REACH_PX) }));
+    .map((patch) => ({ patch, fit: bestFit(patch, shift, reachPx) }));
 }
 
 function isTelling(patch: Patch, shift: Shift): boolean {

@@ -86,7 +86,7 @@ async function decode(scan: ScanContext, ask: Ask, photo: MediaItem): Promise<Fi
   const read = () => scan.media.greyThumbnail(photo.id, THUMBNAIL_SIDE_PX);
   const pixels = await ask(READ_LIMIT_MS, read);
   await scan.pace();
-  return pixels?.length === THUMBNAIL_SIDE_PX ** 2 ? takeFingerprint(pixels) : null;
+  return pixels?.length === THUMBNAIL_SIDE_PX ** 2 ? takeFingerprint(pixels, photo) : null;
 }
 
 async function compare(
