@@ -21,6 +21,10 @@ function writer(write: (value: number) => string): Writer {
   return ((value) => (typeof value === 'number' ? write(value) : null)) as Writer;
 }
 
+export function signed(change: number, write: (size: number) => string): string {
+  return `${change < 0 ? '−' : '+'}${write(Math.abs(change))}`;
+}
+
 export type Format = ReturnType<typeof createFormat>;
 
 /** Writes numbers, units and dates as the locale and the user's settings ask. */
