@@ -15,6 +15,9 @@ export function describeContent(content: FileContent, typedDesignMah: number | n
     const { message, cause } = content;
     return { ...describeFindings(NOTHING, null), outcome: 'rejected', message, cause };
   }
+  if (content.kind === 'config')
+    return describeFindings({ ...NOTHING, config: content.config }, null);
+  if (content.kind === 'backup') return { outcome: 'backup', ...content };
   return describeFindings(content, typedDesignMah);
 }
 

@@ -16,7 +16,7 @@ export function Controls({ standIns }: { standIns: StandIns }) {
   );
 }
 
-function Panel({ ports, faults, shareToApp, close }: StandIns & { close(): void }) {
+function Panel({ ports, hardware, faults, shareToApp, close }: StandIns & { close(): void }) {
   const { battery, system, phone } = ports;
   const levelPct = Math.floor(battery.settings.levelPct);
 
@@ -68,7 +68,33 @@ function Panel({ ports, faults, shareToApp, close }: StandIns & { close(): void 
         onChange={(pctPerMin) => battery.set({ pctPerMin })}
       />
 
+      <h2>Permissions and keys</h2>
+      <Choice
+        label="Photo access"
+        options={['granted', 'limited', 'denied']}
+        value={ports.media.settings.access}
+        onChange={(access) => Object.assign(ports.media.settings, { access })}
+      />
+      <Toggle
+        label="Camera allowed"
+        value={hardware.state.isCameraAllowed}
+        onChange={(isCameraAllowed) => Object.assign(hardware.state, { isCameraAllowed })}
+      />
+      <Toggle
+        label="Microphone allowed"
+        value={hardware.state.isMicrophoneAllowed}
+        onChange={(isMicrophoneAllowed) => Object.assign(hardware.state, { isMicrophoneAllowed })}
+      />
+      <button onClick={() => hardware.pressVolume('up')}>Press volume up</button>
+      <button onClick={() => hardware.pressVolume('down')}>Press volume down</button>
+
       <h2>Faults</h2>
+      <Choice
+        label="Camera"
+        options={FAULTS}
+        value={hardware.state.cameraStart}
+        onChange={(cameraStart) => Object.assign(hardware.state, { cameraStart })}
+      />
       {Object.entries(faults).map(([label, fault]) => (
         <Choice
           key={label}

@@ -4,7 +4,7 @@ import type { Host } from '../stand-ins';
 import { PHONES } from '../stand-ins/phones';
 import { createFastClock } from './fast-clock';
 import { pickFiles } from './Picker';
-import { tell } from './system-dialog';
+import { ask, tell } from './system-dialog';
 
 const system = new URLSearchParams(location.search).get('phone') === 'android' ? 'android' : 'ios';
 // Each make-believe phone has data of its own.
@@ -48,5 +48,6 @@ export const browserHost: Host = {
     sharePdf: async ({ fileName, html }) => download(`${fileName}.html`, 'text/html', html),
   },
   pickFiles,
+  confirmDelete: (count) => ask(`Allow Cellgauge to delete these items (${count})?`),
   openSettings: () => tell('On a phone, this opens Cellgauge’s page in the system settings.'),
 };

@@ -24,6 +24,17 @@ export function systemDialog<Answer>(
   });
 }
 
+export async function ask(question: string): Promise<boolean> {
+  const isAllowed = await systemDialog<boolean>((answer) => (
+    <>
+      <p>{question}</p>
+      <button onClick={() => answer(false)}>Don’t allow</button>
+      <button onClick={() => answer(true)}>Allow</button>
+    </>
+  ));
+  return isAllowed === true;
+}
+
 export async function tell(message: string): Promise<void> {
   await systemDialog((answer) => (
     <>

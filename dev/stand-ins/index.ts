@@ -6,6 +6,7 @@ import { createFaults } from './faults';
 import { createFiles, receiveFile, type Disk } from './files';
 import { createHardware } from './hardware';
 import { createListeners } from './listeners';
+import { createMediaLibrary } from './media-library';
 import { createMonitor } from './monitor';
 import { createSystem } from './system';
 
@@ -21,12 +22,13 @@ export interface Host extends Pick<
 > {
   pickFiles(): Promise<GivenFile[]>;
   openSettings(): Promise<void>;
+  confirmDelete(count: number): Promise<boolean>;
 }
 
 export type StandIns = ReturnType<typeof createStandIns>;
 
 /** A whole make-believe phone. Each port carries the handles that steer it. */
-export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
+export function createStandIns({ pickFiles, openSettings, confirmDelete, ...host }: Host) {
   const { phone, clock } = host;
   const disk: Disk = new Map();
   const shares = createListeners<[IncomingFile[]]>();
@@ -44,6 +46,10 @@ export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
     inbox: { onReceive: shares.add },
     battery: createBattery(clock, phone.system),
     monitor: createMonitor(phone.system),
+    media: {
+      ...createMediaLibrary({ now: clock.now(), confirmDelete }),
+      deletesPermanently: phone.system === 'android',
+    },
   } satisfies Ports;
 
   const { faults, faulty } = createFaults();
@@ -60,6 +66,9 @@ export function createStandIns({ pickFiles, openSettings, ...host }: Host) {
   faulty('Microphone', ports.audio, 'record');
   faulty('Vibration', ports.vibrator, 'play');
   faulty('Volume', ports.volume, 'get');
+  faulty('Photo listing', ports.media, 'list');
+  faulty('Photo decoding', ports.media, 'greyThumbnail', 'digest', 'previewUri');
+  faulty('Photo deletion', ports.media, 'delete');
   faulty('File picker', ports.picker, 'pick');
   faulty('Files', ports.files, 'open');
   faulty('Archives', ports.archives, 'openGzip', 'openZip');

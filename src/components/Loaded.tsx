@@ -27,7 +27,7 @@ export function Loaded<Query extends AnyQuery>({ query, children }: LoadedProps<
         <Explainer
           icon={TriangleAlert}
           title="This could not be read"
-          text="Nothing was deleted. If it keeps happening, the database may be damaged: see Your data in Settings."
+          text="Nothing was deleted. Check that the phone has some free space, then try again."
         >
           <Action label="Try again" onPress={query.refetch} />
         </Explainer>

@@ -9,12 +9,17 @@ export interface Database {
   write<Value>(work: Work<Value>): Promise<Value>;
 }
 
-export function createDatabase(sql: Sql): Database {
+// SQLite's own words for a file that is corrupt.
+const DAMAGE = /database disk image is malformed|file is not a database/;
+
+export function createDatabase(sql: Sql, onDamage = () => {}): Database {
   let last: Promise<unknown> = Promise.resolve();
 
   function enqueue<Value>(work: Work<Value>): Promise<Value> {
     const result = last.then(() => work(sql));
-    last = result.catch(() => undefined);
+    last = result.catch((error) => {
+      if (DAMAGE.test(String(error))) onDamage();
+    });
     return result;
   }
 

@@ -8,9 +8,13 @@ import { TypeReadingScreen } from '@/screens/battery/TypeReading.screen';
 import { CompareChargesScreen } from '@/screens/charging/CompareCharges.screen';
 import { NameChargerScreen } from '@/screens/charging/NameCharger.screen';
 import { SessionScreen } from '@/screens/charging/Session.screen';
+import { CompareConfigsScreen } from '@/screens/device-info/CompareConfigs.screen';
+import { ConfigurationScreen } from '@/screens/device-info/Configuration.screen';
 import { DeviceInfoScreen } from '@/screens/device-info/DeviceInfo.screen';
+import { RenameConfigScreen } from '@/screens/device-info/RenameConfig.screen';
 import { ImportQuestionScreen } from '@/screens/import/ImportQuestion.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
+import { FindingsScreen } from '@/screens/storage/Findings.screen';
 import { AutoCheckScreen } from '@/screens/tests/AutoCheck.screen';
 import { ManualTestScreen } from '@/screens/tests/ManualTest.screen';
 import { ReportScreen } from '@/screens/tests/Report.screen';
@@ -38,10 +42,14 @@ export const stack = createNativeStackNavigator({
     Session: SessionScreen,
     NameCharger: { screen: NameChargerScreen, options: { title: 'Charger' } },
     CompareCharges: { screen: CompareChargesScreen, options: { title: 'Compare' } },
+    Findings: FindingsScreen,
     AutoCheck: { screen: AutoCheckScreen, options: { title: 'Auto Check' } },
     ManualTest: { screen: ManualTestScreen, options: { title: 'Manual test' } },
     Report: ReportScreen,
     DeviceInfo: { screen: DeviceInfoScreen, options: { title: 'Device Info' } },
+    Configuration: ConfigurationScreen,
+    RenameConfig: { screen: RenameConfigScreen, options: { title: 'Rename' } },
+    CompareConfigs: { screen: CompareConfigsScreen, options: { title: 'Compare' } },
   },
 });
 

@@ -1,10 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 import { nanoid } from 'nanoid/non-secure';
 import type { FilePicker, Files } from '@/ports/files';
 
 // iOS hands over copies: picked ones in tmp/<bundle id>-Inbox, shared ones in Documents/Inbox.
 const IOS_COPY = /^file:.*\/Data\/Application\/[^/]+\/(tmp|Documents\/Inbox)\//;
+
+// What the adapters, expo-print and expo-audio write. The rest of the cache, such as fonts, is in use.
+const OWN_CACHE_ENTRY = /^(import-|zip-|exports|media-previews|Print|Audio|ExpoAudio)/;
 
 const cacheCopies = new Map<string, File>();
 
@@ -23,10 +27,9 @@ export const files: Files = {
     if (copy?.exists) copy.delete();
   },
   async clearCache() {
-    const folders = [Paths.cache, new Directory(Paths.document, 'Inbox')];
-    const entries = folders.filter((folder) => folder.exists).flatMap((folder) => folder.list());
-    // iOS keeps its app switcher pictures here, and lets no app delete them.
-    for (const entry of entries) if (entry.name !== 'Snapshots') entry.delete();
+    const ours = Paths.cache.list().filter((entry) => OWN_CACHE_ENTRY.test(entry.name));
+    // Unlike `delete`, this call does not hold the screen while a large folder goes.
+    for (const { uri } of ours) await deleteAsync(uri, { idempotent: true });
   },
 };
 

@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Linking } from 'react-native';
 import type { IncomingFile, ShareInbox } from '@/ports/files';
@@ -15,12 +16,21 @@ export const inbox: ShareInbox = {
       else if (url && ANDROID_SHARE.test(url)) listener(takeAndroidShare());
     }
 
-    if (!isLaunchHandled) void Linking.getInitialURL().then(handle);
+    if (!isLaunchHandled) void launchUrl().then(handle);
     isLaunchHandled = true;
     const subscription = Linking.addEventListener('url', ({ url }) => handle(url));
     return () => subscription.remove();
   },
 };
+
+/** Also deletes the copies that an earlier run left in the iOS inbox when it was force-quit. */
+async function launchUrl() {
+  const folder = new Directory(Paths.document, 'Inbox');
+  const copies = folder.exists ? folder.list() : [];
+  const url = await Linking.getInitialURL();
+  if (!url) await Promise.allSettled(copies.map(async (copy) => copy.delete()));
+  return url;
+}
 
 /** Only the raw payloads are read: resolving them would fetch a shared link. */
 function takeAndroidShare(): IncomingFile[] {

@@ -9,6 +9,7 @@ import { display } from './display';
 import { files, picker } from './files';
 import { inbox } from './inbox';
 import { keyValue } from './key-value';
+import { mediaLibrary } from './media-library';
 import { monitor } from './monitor';
 import { phone } from './phone';
 import { sensors } from './sensors';
@@ -30,6 +31,7 @@ export const phonePorts: Ports = {
   shareSheet,
   battery,
   monitor,
+  media: mediaLibrary,
   display,
   camera,
   audio,

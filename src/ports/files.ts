@@ -19,6 +19,7 @@ export interface Files {
   open(uri: string): Promise<OpenFile>;
   /** Deletes the app's own copy of an incoming file. The user's original is never touched. */
   release(uri: string): Promise<void>;
+  /** Deletes every copy, export, recording and preview that the app has left. */
   clearCache(): Promise<void>;
 }
 

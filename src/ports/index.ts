@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { FilePicker, Files, ShareInbox, ShareSheet } from './files';
 import type { Hardware } from './hardware';
 import type { KeyValueStore } from './key-value';
+import type { MediaLibrary } from './media-library';
 import type { MonitorSource } from './monitor';
 import type { DatabaseFile } from './sql';
 import type { System } from './system';
@@ -23,4 +24,5 @@ export interface Ports extends Hardware {
   shareSheet: ShareSheet;
   battery: BatterySource;
   monitor: MonitorSource;
+  media: MediaLibrary;
 }

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { importItem } from '@/services/import/import.service';
+import type { ImportOutcome } from '@/services/import/outcome';
 import type { Asker, WhoseQuestion, YesNoQuestion } from '@/services/import/questions';
 import { ALL_DATA, api } from './api';
 import {
@@ -11,45 +12,32 @@ import {
   questionAsked,
   yesNoAnswered,
 } from './import.slice';
-import { preferred } from './preferences.slice';
+import { listenForJob } from './job';
+import { preferred, type Preferences } from './preferences.slice';
 import type { Listener, StartListening } from './store';
 
 /** Works through the import queue, one item at a time. */
 export function listenForImports(startListening: StartListening): void {
-  let running: AbortController | null = null;
+  const triggers = { start: importRequested, stop: importCancelled };
+  listenForJob(startListening, triggers, async (listener, signal) => {
+    const { dispatch, getState, extra: context } = listener;
+    const onProgress = (fraction: number) => dispatch(importProgressed(fraction));
+    const user = { ...askerFor(listener), signal, onProgress };
 
-  startListening({ actionCreator: importCancelled, effect: () => running?.abort() });
-
-  startListening({
-    actionCreator: importRequested,
-    async effect(_action, listener) {
-      if (running) return;
-      running = new AbortController();
-      const { dispatch, getState, extra: context } = listener;
-      const user = {
-        ...askerFor(listener),
-        signal: running.signal,
-        onProgress: (fraction: number) => dispatch(importProgressed(fraction)),
-      };
-
-      const next = () => getState().import.queue[0];
-      for (let item = next(); item; item = next()) {
-        dispatch(itemFinished({ name: item.name, outcome: await importItem(context, item, user) }));
-      }
-      running = null;
-      dispatch(api.util.invalidateTags([...ALL_DATA]));
-    },
+    const next = () => getState().import.queue[0];
+    for (let item = next(); item; item = next()) {
+      const outcome = await importItem(context, item, user);
+      dispatch(preferred(preferencesAfter(outcome)));
+      dispatch(itemFinished({ name: item.name, outcome }));
+    }
+    dispatch(api.util.invalidateTags([...ALL_DATA]));
   });
+}
 
-  // The screens turn to what was just imported.
-  startListening({
-    actionCreator: itemFinished,
-    effect({ payload: { outcome } }, { dispatch }) {
-      if (outcome.kind !== 'added') return;
-      if (outcome.reading) dispatch(preferred({ deviceId: outcome.reading.record.deviceId }));
-      if (outcome.configId) dispatch(preferred({ configId: outcome.configId }));
-    },
-  });
+/** The Battery tab turns to the device just imported, and a backup brings its units. */
+function preferencesAfter(outcome: ImportOutcome): Partial<Preferences> {
+  if (outcome.kind === 'restored') return outcome.settings;
+  return outcome.kind === 'added' && outcome.reading ? { deviceId: outcome.reading.deviceId } : {};
 }
 
 function askerFor({ dispatch, take }: Listener): Asker {

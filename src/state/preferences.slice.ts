@@ -8,7 +8,7 @@ export interface Preferences {
   byteUnit: Units['bytes'];
   selfCheckAcknowledged: boolean;
   deviceId: string | null;
-  configId: string | null;
+
   drainDays: number;
 }
 
@@ -17,7 +17,7 @@ const initialState: Preferences = {
   byteUnit: 'decimal',
   selfCheckAcknowledged: false,
   deviceId: null,
-  configId: null,
+
   drainDays: 7,
 };
 

@@ -18,6 +18,8 @@ import { listenForFailures } from './failures.listener';
 import { listenForImports } from './import.listener';
 import { importSlice } from './import.slice';
 import { preferencesSlice } from './preferences.slice';
+import { listenForScans } from './scan.listener';
+import { scanSlice } from './scan.slice';
 
 function createReducer(keyValue: KeyValueStore) {
   const storage = {
@@ -29,6 +31,7 @@ function createReducer(keyValue: KeyValueStore) {
     api: api.reducer,
     import: importSlice.reducer,
     charging: chargingSlice.reducer,
+    scan: scanSlice.reducer,
     preferences: persistReducer({ key: 'preferences', storage }, preferencesSlice.reducer),
   });
 }
@@ -46,6 +49,7 @@ export async function createStore(context: ServiceContext) {
   listenForFailures(listeners.startListening);
   listenForImports(listeners.startListening);
   listenForCharging(listeners.startListening);
+  listenForScans(listeners.startListening);
 
   const store = configureStore({
     reducer: createReducer(context.keyValue),

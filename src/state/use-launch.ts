@@ -1,20 +1,30 @@
 import { useEffect, useState } from 'react';
 import { NewerDatabaseError, openDatabase } from '@/db/open';
 import type { Ports } from '@/ports';
+import { startHousekeeping } from '@/services/data/housekeeping.service';
 import { createStore } from './store';
 
-async function launch(ports: Ports) {
+async function launch(ports: Ports, onDamage: () => void) {
   try {
-    const context = { ...ports, db: await openDatabase(await ports.databaseFile.open()) };
+    const db = await openDatabase(await ports.databaseFile.open(), onDamage);
+    const context = { ...ports, db };
     return { kind: 'ready', context, store: await createStore(context) } as const;
   } catch (error) {
     return { kind: error instanceof NewerDatabaseError ? 'newer' : 'damaged' } as const;
   }
 }
 
-/** Opens the database and builds the store. `outcome` is null until then. */
+type Outcome = Awaited<ReturnType<typeof launch>>;
+
+/** Opens the database and builds the store. Damage that shows only later changes the outcome too. */
 export function useLaunch(ports: Ports) {
-  const [outcome, setOutcome] = useState<Awaited<ReturnType<typeof launch>> | null>(null);
-  useEffect(() => void launch(ports).then(setOutcome), [ports]);
-  return { outcome, retry: () => launch(ports).then(setOutcome) };
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+
+  useEffect(() => {
+    if (outcome === null)
+      void launch(ports, () => setOutcome({ kind: 'damaged' })).then(setOutcome);
+    if (outcome?.kind === 'ready') return startHousekeeping(outcome.context);
+  }, [ports, outcome]);
+
+  return { outcome, retry: () => setOutcome(null) };
 }

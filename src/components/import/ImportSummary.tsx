@@ -17,13 +17,14 @@ export function ImportSummary({ items }: { items: ImportedItem[] }) {
   const format = useFormat();
   const count = (kind: ImportOutcome['kind']) =>
     items.filter(({ outcome }) => outcome.kind === kind).length;
+  const added = count('added') + count('restored');
 
   return (
     <View aria-live="polite">
       <Panel
-        title={count('added') > 0 ? 'Import finished' : 'No record was added'}
+        title={added > 0 ? 'Import finished' : 'No record was added'}
         subtitle={dotted(
-          `${count('added')} added`,
+          `${added} added`,
           count('duplicate') > 0 && format.count(count('duplicate'), 'duplicate'),
           count('refused') > 0 && `${count('refused')} refused`,
           count('skipped') > 0 && `${count('skipped')} skipped`,
@@ -68,6 +69,12 @@ function remarksOn(outcome: ImportOutcome, format: Format): string[] {
       return [outcome.message, outcome.cause];
     case 'duplicate':
       return [outcome.addedDrain ? 'Already saved. Its new drain was added.' : 'Already saved.'];
+    case 'restored': {
+      const counts = Object.entries(outcome.counts).map(([noun, count]) =>
+        format.count(count, noun),
+      );
+      return ['The backup was restored.', `New here: ${counts.join(', ')}.`];
+    }
     case 'skipped':
       return [];
     case 'added': {
@@ -75,7 +82,7 @@ function remarksOn(outcome: ImportOutcome, format: Format): string[] {
       return [
         ...outcome.notes,
         ...(days > 0 ? [`${format.count(days, 'day')} of battery history came with it.`] : []),
-        ...(outcome.configId ? ['Its configuration is in Device Info.'] : []),
+        ...(outcome.addedConfig ? ['Its configuration is in Device Info.'] : []),
       ];
     }
   }

@@ -12,6 +12,10 @@ export function healthPct({ designCapacityMah, fullChargeCapacityMah }: Capaciti
   return Math.round((fullChargeCapacityMah * 1000) / designCapacityMah) / 10;
 }
 
+export function disagreement({ designCapacityMah, fullChargeCapacityMah }: Capacities): string {
+  return `No battery designed for ${designCapacityMah} mAh holds ${fullChargeCapacityMah} mAh. Check both figures.`;
+}
+
 /** Whether one battery could have both capacities. */
 export function capacitiesAgree(capacities: Capacities): boolean {
   const health = healthPct(capacities);

@@ -1,4 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
+import { isCopiedCapacity } from '@/domain/battery/android-values';
+import { capacitiesAgree, disagreement } from '@/domain/battery/health';
 import type { Device } from '@/domain/battery/device';
 import type { DatedFigures } from '@/domain/battery/continuity';
 import type { BatteryFigures } from '@/domain/battery/figures';
@@ -32,10 +34,12 @@ export function recordsFrom(found: DatedFindings, device: Device, origin: Origin
 
   return {
     record: toRecord(found.figures),
-    history: found.history.readings.map((reading): BatteryRecord => ({
-      ...toRecord(reading),
-      source: 'sysdiagnoseHistory',
-    })),
+    history: found.history.readings
+      .map((reading): BatteryRecord => ({
+        ...toRecord(reading),
+        source: 'sysdiagnoseHistory',
+      }))
+      .filter(capacitiesAgree),
   };
 }
 
@@ -43,6 +47,19 @@ export function recordsFrom(found: DatedFindings, device: Device, origin: Origin
 export function fullCapacityMah(figures: BatteryFigures, designCapacityMah: number): number {
   const { fullChargeCapacityMah, systemHealthPct } = figures;
   return fullChargeCapacityMah ?? Math.round((designCapacityMah * Number(systemHealthPct)) / 100);
+}
+
+/** Why a file that states no design capacity cannot become a record with this one, if it cannot. */
+export function objectionTo({ source, figures }: DatedFindings, designCapacityMah: number) {
+  if (figures.designCapacityMah !== null) return null;
+  const capacities = {
+    designCapacityMah,
+    fullChargeCapacityMah: fullCapacityMah(figures, designCapacityMah),
+  };
+  if (source === 'bugReport' && isCopiedCapacity({ ...figures, ...capacities })) {
+    return 'This phone only repeats its design capacity, so it tells nothing about wear.';
+  }
+  return capacitiesAgree(capacities) ? null : disagreement(capacities);
 }
 
 function borrowedDesignSource({ designSource }: Device) {

@@ -1,10 +1,8 @@
-import { ImportStatus } from '@/components/import/ImportStatus';
+import { ImportPage } from '@/components/import/ImportPage';
 import { Loaded } from '@/components/Loaded';
-import { Page } from '@/components/Page';
 import type { BatteryOverview } from '@/services/battery/overview.service';
 import { useOverviewQuery } from '@/state/battery.api';
-import { useAppSelector, usePreference } from '@/state/hooks';
-import { selectIsImporting } from '@/state/import.slice';
+import { usePreference } from '@/state/hooks';
 import { AddReading } from './components/AddReading';
 import { DrainCard } from './components/DrainCard';
 import { FiguresCard } from './components/FiguresCard';
@@ -17,14 +15,10 @@ import { VerdictCard } from './components/VerdictCard';
 
 export function BatteryScreen() {
   const [deviceId] = usePreference('deviceId');
-  const isImporting = useAppSelector(selectIsImporting);
   return (
     <Loaded query={useOverviewQuery(deviceId)}>
       {(overview) => (
-        <Page showsTop={isImporting}>
-          <ImportStatus />
-          {overview ? <Overview {...overview} /> : <FirstRun />}
-        </Page>
+        <ImportPage>{overview ? <Overview {...overview} /> : <FirstRun />}</ImportPage>
       )}
     </Loaded>
   );

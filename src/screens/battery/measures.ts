@@ -1,6 +1,6 @@
 import { healthPct } from '@/domain/battery/health';
 import type { BatteryRecord, RecordSource } from '@/domain/battery/record';
-import type { Format } from '@/domain/format';
+import { signed, type Format } from '@/domain/format';
 
 export const SOURCE_LABELS: Record<RecordSource, string> = {
   analyticsLog: 'Analytics log',
@@ -96,6 +96,5 @@ export function writeChange(
 ): string | null {
   if (from === null || to === null) return null;
   if (format[unit](from) === format[unit](to)) return 'No change';
-  const write = unit === 'temperature' ? format.temperatureChange : format[unit];
-  return `${to > from ? '+' : '−'}${write(Math.abs(to - from))}`;
+  return signed(to - from, unit === 'temperature' ? format.temperatureChange : format[unit]);
 }

@@ -1,14 +1,13 @@
 import { ChoiceStrip } from '@/components/ChoiceStrip';
 import { Group } from '@/components/Group';
-import { ImportStatus } from '@/components/import/ImportStatus';
-import { Page } from '@/components/Page';
+import { ImportPage } from '@/components/import/ImportPage';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { Caption } from '@/components/Type';
 import { DISCLAIMERS } from '@/domain/disclaimers';
-import { useAppSelector, useFormat, usePreference, useServices } from '@/state/hooks';
-import { selectIsImporting } from '@/state/import.slice';
+import { useFormat, usePreference, useServices } from '@/state/hooks';
 import { ClearAllData } from './components/ClearAllData';
+import { YourData } from './components/YourData';
 
 const TEMPERATURE_UNITS = [
   { value: 'celsius', label: 'Celsius (°C)' },
@@ -27,8 +26,7 @@ export function SettingsScreen() {
   const [, setByteUnit] = usePreference('byteUnit');
 
   return (
-    <Page showsTop={useAppSelector(selectIsImporting)}>
-      <ImportStatus />
+    <ImportPage>
       <Panel title="Units">
         <ChoiceStrip
           label="Temperature"
@@ -43,6 +41,7 @@ export function SettingsScreen() {
           onChange={setByteUnit}
         />
       </Panel>
+      <YourData />
       <Group caption="Disclaimers">
         <Row title="Privacy" description={DISCLAIMERS.privacy} />
         <Row title="Runtime" description={DISCLAIMERS.runtime} />
@@ -51,6 +50,6 @@ export function SettingsScreen() {
       </Group>
       <ClearAllData />
       <Caption className="text-center">Cellgauge {phone.appVersion}</Caption>
-    </Page>
+    </ImportPage>
   );
 }

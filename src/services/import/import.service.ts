@@ -1,8 +1,11 @@
+import { insertConfigIfNew } from '@/db/configs.repository';
 import { refusal } from '@/domain/import/refusal';
+import type { FileContent } from '@/domain/import/text-formats';
 import type { IncomingFile } from '@/ports/files';
 import type { Needs } from '../context';
+import { restoreBackup } from '../data/backup.service';
 import type { ReadWatcher } from './chunks';
-import type { ImportOutcome } from './outcome';
+import { addedOrDuplicate, type ImportOutcome } from './outcome';
 import type { Asker } from './questions';
 import { readFile } from './read-file.service';
 import { saveFindings, type Submission } from './save-findings.service';
@@ -12,6 +15,7 @@ type Context = Needs<'db' | 'phone' | 'clock' | 'files' | 'archives'>;
 /** A file to read, or a reading that the user typed. */
 export type ImportItem = IncomingFile | Submission;
 
+const SKIPPED = { kind: 'skipped' } as const;
 const UNREADABLE = refusal(
   'This file could not be opened.',
   'Save it to the phone’s own storage, then import it from there.',
@@ -27,15 +31,37 @@ export async function importItem(
   item: ImportItem,
   user: Asker & ReadWatcher,
 ): Promise<ImportOutcome> {
-  const unlessCancelled = (fault: ImportOutcome) => (): ImportOutcome =>
-    user.signal.aborted ? { kind: 'skipped' } : fault;
-  const save = (submission: Submission) =>
-    saveFindings(context, submission, user).catch(unlessCancelled(UNSAVED));
-  if ('findings' in item) return save(item);
+  try {
+    if ('findings' in item) return await saveFindings(context, item, user);
 
-  const content = await readFile(context, item.uri, user).catch(unlessCancelled(UNREADABLE));
-  // A copy that cannot be deleted now goes with the rest of the cache, and is no reason to refuse.
-  await context.files.release(item.uri).catch(() => undefined);
-  if (content.kind !== 'findings') return content;
-  return save({ name: item.name, findings: content, claim: 'none' });
+    const content = await readFile(context, item.uri, user).catch(() => UNREADABLE);
+    // A copy that cannot be deleted now goes at the next launch, and is no reason to refuse.
+    await context.files.release(item.uri).catch(() => undefined);
+    return user.signal.aborted ? SKIPPED : await saveContent(context, item.name, content, user);
+  } catch {
+    return user.signal.aborted ? SKIPPED : UNSAVED;
+  }
+}
+
+async function saveContent(
+  context: Context,
+  name: string,
+  content: FileContent,
+  asker: Asker,
+): Promise<ImportOutcome> {
+  const { db, clock } = context;
+  switch (content.kind) {
+    case 'refused':
+      return content;
+    case 'findings':
+      return saveFindings(context, { name, findings: content, claim: 'none' }, asker);
+    case 'backup':
+      return restoreBackup(context, content, asker);
+    case 'config': {
+      const addedConfig = await db.write((sql) =>
+        insertConfigIfNew(sql, content.config, clock.now()),
+      );
+      return addedOrDuplicate({ reading: null, addedConfig, notes: [] });
+    }
+  }
 }

@@ -10,7 +10,8 @@ export interface WhoseQuestion {
 
 export type YesNoQuestion =
   | { kind: 'saveDuplicate'; deviceName: string; measuredAt: number; hasNewDrain: boolean }
-  | { kind: 'batteryReplaced'; deviceName: string; fall: CycleFall };
+  | { kind: 'batteryReplaced'; deviceName: string; fall: CycleFall }
+  | { kind: 'samePhone' };
 
 /** How an import asks the user what a file cannot tell. Cancelling the import rejects. */
 export interface Asker {

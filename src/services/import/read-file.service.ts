@@ -1,8 +1,9 @@
-import { capacitiesAgree } from '@/domain/battery/health';
+import { capacitiesAgree, disagreement } from '@/domain/battery/health';
 import { noBatteryData, refusal } from '@/domain/import/refusal';
 import { textBlocks } from '@/domain/import/text-blocks';
-import { readText, type FileContent } from '@/domain/import/text-formats';
+import { textFormatOf, type FileContent } from '@/domain/import/text-formats';
 import type { Needs } from '../context';
+import { createPacer } from '../timing';
 import { isBundle, readBundle } from './bundle/read-bundle.service';
 import { chunksOf, type ReadWatcher } from './chunks';
 
@@ -10,12 +11,8 @@ type Context = Needs<'files' | 'archives' | 'clock'>;
 type PeekedFile = Awaited<ReturnType<typeof peek>>;
 
 const HEAD_BYTES = 64 * 1024;
-const LARGEST_TEXT_BYTES = 50 * 1024 * 1024;
+const MB_BYTES = 1024 * 1024;
 
-const TOO_LARGE = refusal(
-  'This file is larger than 50 MB.',
-  'An analytics log is smaller than that. Check that you picked the right file.',
-);
 class TooLargeError extends Error {}
 
 /** Reads any file that the app can import, and saves nothing. Cancelling throws. */
@@ -42,19 +39,25 @@ async function peek({ files }: Context, uri: string) {
   }
 }
 
-async function readTextFile({ files }: Context, file: PeekedFile, watcher: ReadWatcher) {
-  const { uri, sizeBytes, head } = file;
-  if ((sizeBytes ?? 0) > LARGEST_TEXT_BYTES) return TOO_LARGE;
+async function readTextFile({ files, clock }: Context, file: PeekedFile, watcher: ReadWatcher) {
+  const head = new TextDecoder().decode(file.head);
+  const { read, limitMb } = textFormatOf(head);
+  const limitBytes = limitMb * MB_BYTES;
+  const tooLarge = refusal(
+    `This file is larger than ${limitMb} MB.`,
+    'Check that you picked the right one.',
+  );
+  if ((file.sizeBytes ?? 0) > limitBytes) return tooLarge;
 
   // The stated size can be missing or wrong, so the bytes are counted too.
-  const chunks = chunksOf(await files.open(uri), watcher.signal, (readBytes) => {
-    if (readBytes > LARGEST_TEXT_BYTES) throw new TooLargeError();
-    watcher.onProgress(Math.min(1, readBytes / (sizeBytes || LARGEST_TEXT_BYTES)));
+  const chunks = chunksOf(await files.open(file.uri), watcher.signal, (readBytes) => {
+    if (readBytes > limitBytes) throw new TooLargeError();
+    watcher.onProgress(Math.min(1, readBytes / (file.sizeBytes || limitBytes)));
   });
   try {
-    return await readText(textBlocks(chunks), new TextDecoder().decode(head));
+    return await read(textBlocks(chunks), head, createPacer(clock));
   } catch (error) {
-    if (error instanceof TooLargeError) return TOO_LARGE;
+    if (error instanceof TooLargeError) return tooLarge;
     throw error;
   }
 }
@@ -63,8 +66,6 @@ function refuseImpossibleHealth(content: FileContent): FileContent {
   if (content.kind !== 'findings') return content;
   const { designCapacityMah, fullChargeCapacityMah } = content.figures;
   if (designCapacityMah === null || fullChargeCapacityMah === null) return content;
-  if (capacitiesAgree({ designCapacityMah, fullChargeCapacityMah })) return content;
-  return noBatteryData(
-    `No battery designed for ${designCapacityMah} mAh holds ${fullChargeCapacityMah} mAh. Check both figures.`,
-  );
+  const capacities = { designCapacityMah, fullChargeCapacityMah };
+  return capacitiesAgree(capacities) ? content : noBatteryData(disagreement(capacities));
 }

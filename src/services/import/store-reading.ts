@@ -27,7 +27,7 @@ export async function storeReading(
   await insertRecords(sql, [record, ...newHistory]);
   await insertUsage(sql, samplesFrom(allUsage(found), record));
   await refreshDevices(sql);
-  return { record, deviceName: device.name, historyDays: newHistory.length };
+  return { deviceId: device.id, historyDays: newHistory.length };
 }
 
 /** The drain that a file has and the saved record of the same moment lacks. */

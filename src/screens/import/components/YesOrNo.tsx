@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BatteryPlus from 'lucide-react-native/icons/battery-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import { Action } from '@/components/Action';
@@ -35,6 +36,14 @@ function wordingOf(question: YesNoQuestion, format: Format) {
         text: `${question.deviceName} already has a record from ${format.dateTime(question.measuredAt)}. A day’s drain is never counted twice.`,
         no: question.hasNewDrain ? 'Add only its new drain' : 'Skip it',
         yes: 'Save anyway',
+      };
+    case 'samePhone':
+      return {
+        icon: ArchiveRestore,
+        title: 'Was this backup made on this phone?',
+        text: 'Everything is restored either way. Another phone’s battery is kept as a device of its own.',
+        no: 'No, on another phone',
+        yes: 'Yes, on this phone',
       };
     case 'batteryReplaced':
       return {

@@ -9,7 +9,10 @@ import { preferencesReset } from '@/state/preferences.slice';
 export function ClearAllData() {
   const dispatch = useAppDispatch();
   const [clearAllData] = useClearAllDataMutation();
-  const isWriting = useAppSelector((state) => selectIsImporting(state));
+  const isWriting = useAppSelector(
+    (state) =>
+      selectIsImporting(state) || state.scan.progress !== null || state.charging.live !== null,
+  );
 
   async function clear() {
     const { data } = await clearAllData();

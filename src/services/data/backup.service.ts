@@ -1,0 +1,71 @@
+import { refreshDevices } from '@/db/devices.repository';
+import { allRecords } from '@/db/records.repository';
+import { insertTables, readTables } from '@/db/tables.repository';
+import { writeBackup, type Backup } from '@/domain/backup/file';
+import { missingRows } from '@/domain/backup/merge';
+import { recordsCsv } from '@/domain/battery/records-csv';
+import type { Units } from '@/domain/format';
+import { localDay } from '@/domain/time';
+import type { Needs } from '../context';
+import type { ImportOutcome } from '../import/outcome';
+import type { Asker } from '../import/questions';
+import { createPacer } from '../timing';
+
+type Context = Needs<'db' | 'clock' | 'phone'>;
+
+export async function shareBackup(context: Context & Needs<'shareSheet'>, units: Units) {
+  const { db, clock, phone, shareSheet } = context;
+  const pace = createPacer(clock);
+  const backup: Backup = {
+    kind: 'backup',
+    phoneModelId: phone.modelId,
+    temperatureUnit: units.temperature,
+    byteUnit: units.bytes,
+    tables: await db.read((sql) => readTables(sql, pace)),
+  };
+  await shareSheet.shareText({
+    fileName: `cellgauge-backup-${localDay(clock.now())}.json`,
+    mimeType: 'application/json',
+    text: await writeBackup(backup, pace),
+  });
+}
+
+/** Adds what the backup has and this phone lacks, in one transaction. */
+export async function restoreBackup(
+  { db, clock, phone }: Context,
+  backup: Backup,
+  asker: Asker,
+): Promise<ImportOutcome> {
+  const isSameModel = backup.phoneModelId === phone.modelId;
+  const isSamePhone = isSameModel && (await asker.confirm({ kind: 'samePhone' }));
+  const pace = createPacer(clock);
+
+  const added = await db.write(async (sql) => {
+    const rows = missingRows(await readTables(sql, pace), backup.tables, isSamePhone);
+    await insertTables(sql, rows);
+    await refreshDevices(sql);
+    return rows;
+  });
+  return {
+    kind: 'restored',
+    counts: {
+      record: added.batteryRecord.length,
+      'charging session': added.chargeSession.length,
+      report: added.testSession.length,
+      configuration: added.deviceConfig.length,
+    },
+    settings: { temperatureUnit: backup.temperatureUnit, byteUnit: backup.byteUnit },
+  };
+}
+
+export async function shareRecordsCsv({
+  db,
+  clock,
+  shareSheet,
+}: Needs<'db' | 'clock' | 'shareSheet'>) {
+  await shareSheet.shareText({
+    fileName: `cellgauge-records-${localDay(clock.now())}.csv`,
+    mimeType: 'text/csv',
+    text: recordsCsv(await db.read(allRecords)),
+  });
+}
