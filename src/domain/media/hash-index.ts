@@ -11,7 +11,7 @@ const FLIPS = Uint16Array.from(range(2 ** 16).filter((flip) => BIT_COUNTS[flip]!
 const MAX_READ_PER_WORD = 16;
 const NONE = -1;
 
-export interface HashIndex<Value> {
+interface HashIndex<Value> {
   add(hash: string, value: Value): void;
   /** The values of near hashes, nearest first. */
   near(hash: string): Value[];

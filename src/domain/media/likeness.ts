@@ -3,7 +3,7 @@ import { bestFit, countMarks, type Fit, type Patch, type Shift } from './alignme
 import type { Sketch } from './fingerprint';
 import { WINDOW_PX } from './relief';
 
-// Most similar photos have hardly moved. A search near by settles those at a fifth of the cost.
+// Most similar photos have hardly moved. A search near by settles those far more cheaply.
 const NEAR_SEARCH = { viewReachPx: 2, blockReachPx: 1, minViewCorrelation: 0.35 };
 const SETTLED_LIKENESS = 0.55;
 // Between retakes the whole view moves by up to a quarter, and its parts by a sixteenth more.

@@ -7,8 +7,6 @@ export const WINDOW_PX = 16;
 // A pixel within a grey level of its surroundings is noise.
 const FLAT_LEVELS = 1;
 
-const MARKED = 1;
-const LIGHTER = 2;
 const PIXELS_PER_BYTE = 4;
 
 /**
@@ -25,53 +23,69 @@ export function packedReliefBytes(side: number): number {
   return (side * side) / PIXELS_PER_BYTE;
 }
 
-/** Two bits a pixel: whether it stands out from the square around it, and which way. */
+/**
+ * Two words for each 16 pixels of a row: which of them stand out from the square around them, and
+ * which of those are lighter.
+ */
 export function packRelief(picture: Grey, radiusPx: number): Uint8Array {
   const { side, pixels } = picture;
   const totals = runningTotals(picture);
-  const packed = new Uint8Array(packedReliefBytes(side));
   // Near an edge the square shrinks on both sides. Off centre, it would mark a sky's smooth fade.
   const radii = range(side).map((at) => Math.min(radiusPx, at, side - 1 - at));
-  for (let y = 0, at = 0; y < side; y++) {
-    const top = y - radii[y]!;
-    const bottom = y + radii[y]! + 1;
-    const above = totals[top]!;
-    const below = totals[bottom]!;
-    for (let x = 0; x < side; x++, at++) {
-      const left = x - radii[x]!;
-      const right = x + radii[x]! + 1;
-      const area = (right - left) * (bottom - top);
+  const words: number[] = [];
+  radii.forEach((radiusY, y) => {
+    const above = totals[y - radiusY]!;
+    const below = totals[y + radiusY + 1]!;
+    let marked = 0;
+    let lighter = 0;
+    for (let x = 0, at = y * side; x < side; x++, at++) {
+      const radiusX = radii[x]!;
+      const left = x - radiusX;
+      const right = x + radiusX + 1;
+      const area = (right - left) * (2 * radiusY + 1);
       const around = below[right]! - below[left]! - above[right]! + above[left]!;
       const excess = pixels[at]! * area - around;
-      if (excess > FLAT_LEVELS * area) packed[at >> 2]! |= (MARKED | LIGHTER) << (2 * (at & 3));
-      else if (excess < -FLAT_LEVELS * area) packed[at >> 2]! |= MARKED << (2 * (at & 3));
+      const noise = FLAT_LEVELS * area;
+      marked = (marked << 1) | (excess > noise || excess < -noise ? 1 : 0);
+      lighter = (lighter << 1) | (excess > noise ? 1 : 0);
+      if ((x + 1) % WINDOW_PX === 0) words.push(marked & 0xffff, lighter & 0xffff);
     }
-  }
-  return packed;
+  });
+  return new Uint8Array(new Uint16Array(words).buffer);
 }
 
 export function markedShare(packed: Uint8Array): number {
+  const words = wordsOf(packed);
   let marked = 0;
-  for (let at = 0; at < packed.length; at++) marked += BIT_COUNTS[packed[at]! & 0b01010101]!;
+  for (let at = 0; at < words.length; at += 2) marked += BIT_COUNTS[words[at]!]!;
   return marked / (packed.length * PIXELS_PER_BYTE);
 }
 
 export function unpackRelief(packed: Uint8Array, side: number): Relief {
-  const columns = side + WINDOW_PX - 1;
-  const marked = new Uint16Array(columns * side);
-  const lighter = new Uint16Array(columns * side);
+  const words = wordsOf(packed);
+  return { side, marked: windowsOf(words, side), lighter: windowsOf(words.subarray(1), side) };
+}
+
+function wordsOf(packed: Uint8Array): Uint16Array {
+  // The copy starts at an even byte, which a value from the database need not.
+  return new Uint16Array(new Uint8Array(packed).buffer);
+}
+
+/** Reads every second word, and slides a window from each into the next one of its row. */
+function windowsOf(words: Uint16Array, side: number): Uint16Array {
+  const wordsPerRow = side / WINDOW_PX;
+  const windows = new Uint16Array((side + WINDOW_PX) * side);
   for (let y = 0; y < side; y++) {
-    let markedWindow = 0;
-    let lighterWindow = 0;
-    for (let x = 0, at = y * side; x < columns; x++, at++) {
-      const code = x < side ? packed[at >> 2]! >> (2 * (at & 3)) : 0;
-      markedWindow = ((markedWindow << 1) | (code & MARKED)) & 0xffff;
-      lighterWindow = ((lighterWindow << 1) | ((code & LIGHTER) >> 1)) & 0xffff;
-      marked[x * side + y] = markedWindow;
-      lighter[x * side + y] = lighterWindow;
+    let lastTwoWords = 0;
+    for (let word = 0, at = y; word <= wordsPerRow; word++) {
+      const next = word < wordsPerRow ? words[2 * (y * wordsPerRow + word)]! : 0;
+      lastTwoWords = (lastTwoWords << WINDOW_PX) | next;
+      for (let shift = WINDOW_PX - 1; shift >= 0; shift--, at += side) {
+        windows[at] = lastTwoWords >> shift;
+      }
     }
   }
-  return { side, marked, lighter };
+  return windows;
 }
 
 /** The index of the top row's window that begins at a column. The rows below follow it. */
