@@ -48,7 +48,11 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // The type checker does this job, and understands re-exports that this rule does not.
+      'import/namespace': 'off',
+    },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

@@ -16,8 +16,14 @@ interface RowContent {
   accessory?: ReactNode;
 }
 
+interface RowProps extends RowContent {
+  onPress?(): void;
+  /** Offered to screen readers and switch controls, in place of a swipe. */
+  onDelete?(): void;
+}
+
 /** A row of a `Group`. With `onPress` it leads somewhere, and shows a chevron. */
-export function Row({ onPress, ...content }: RowContent & { onPress?(): void }) {
+export function Row({ onPress, onDelete, ...content }: RowProps) {
   if (!onPress) {
     return (
       <View accessible role="listitem" className="flex-row items-center gap-3 p-4">
@@ -26,7 +32,13 @@ export function Row({ onPress, ...content }: RowContent & { onPress?(): void }) 
     );
   }
   return (
-    <ListGroup.Item role="button" onPress={() => onPress()} className="active:bg-default">
+    <ListGroup.Item
+      role="button"
+      accessibilityActions={onDelete && [{ name: 'delete', label: 'Delete' }]}
+      onAccessibilityAction={onDelete}
+      onPress={() => onPress()}
+      className="active:bg-default"
+    >
       <RowBody {...content} />
       <ListGroup.ItemSuffix />
     </ListGroup.Item>

@@ -25,10 +25,16 @@ interface Subject {
 const LIKELY_HEALTH = { lowest: 0.4, highest: 1.12 };
 
 /** The answers to offer for "Whose battery is this?". */
-export function deviceChoices(subject: Subject, saved: Device[], phone: Phone): DeviceChoices {
+export function deviceChoices(
+  subject: Subject,
+  saved: Device[],
+  phone: Phone,
+  declinedIds: string[],
+): DeviceChoices {
   const { device: hint, figures } = subject;
   const { designCapacityMah, fullChargeCapacityMah } = figures;
   const fits = (choice: DeviceChoice) => {
+    if (choice.id !== null && declinedIds.includes(choice.id)) return false;
     const health = (fullChargeCapacityMah ?? choice.designCapacityMah) / choice.designCapacityMah;
     return health >= LIKELY_HEALTH.lowest && health <= LIKELY_HEALTH.highest;
   };

@@ -5,6 +5,8 @@ import { SAMPLE_EVERY_MS, type Period, type Plateau } from './plateaus';
 const SLOWEST_MS_PER_PCT = 12 * MINUTE_MS;
 // Charging slows gradually. A step that suddenly takes this many times as long had a pause in it.
 const SUDDEN_SLOWDOWN = 4;
+// A step seen only in part should be shorter than a whole one, so less excess gives it away.
+const OVERDUE = 1.5;
 // The gauge corrects itself within about this long of plugging in.
 const SETTLING_MS = 2 * MINUTE_MS;
 // The opening is held against this much of what follows, and is a jump if over twice as fast.
@@ -57,7 +59,8 @@ function toLeg({ levelPct, from, to, afterGap }: Plateau, index: number, all: Pl
 function isHold(leg: Leg, neighbour: Leg | undefined, stepPct: number): boolean {
   if (leg.levelPct === 100 || durationMs(leg) > SLOWEST_MS_PER_PCT * stepPct) return true;
   if (!neighbour) return false;
-  return durationMs(leg) > SUDDEN_SLOWDOWN * durationMs(neighbour) + SAMPLE_EVERY_MS;
+  const factor = isWhole(leg) ? SUDDEN_SLOWDOWN : OVERDUE;
+  return durationMs(leg) > factor * durationMs(neighbour) + SAMPLE_EVERY_MS;
 }
 
 /** How many plateaus the opening jump takes up. Rounding always counts against there being one. */

@@ -1,4 +1,6 @@
-import type { Curve } from './plateaus';
+import { nanoid } from 'nanoid/non-secure';
+import type { BatteryRecord } from '@/domain/battery/record';
+import { EMPTY_CURVE, type Curve } from './plateaus';
 import { chargeSpeed, meetsMinimums } from './speed';
 
 export const SESSION_STATES = ['running', 'finished', 'aborted'] as const;
@@ -33,6 +35,26 @@ export interface ChargeSession extends ChargeReference, ChargeResult {
 export interface Charge {
   session: ChargeSession;
   curve: Curve;
+}
+
+/** `record` is this phone's latest, if it has one. */
+export function newSession(startedAt: number, record: BatteryRecord | null): ChargeSession {
+  const reference = {
+    capacityMah: record?.fullChargeCapacityMah ?? null,
+    voltageMv: record?.voltageMv ?? null,
+    voltageMinMv: record?.voltageMinMv ?? null,
+    voltageMaxMv: record?.voltageMaxMv ?? null,
+  };
+  return {
+    id: nanoid(),
+    startedAt,
+    endedAt: null,
+    state: 'running',
+    chargerName: null,
+    referenceRecordId: record?.id ?? null,
+    ...reference,
+    ...chargeResult(EMPTY_CURVE, reference),
+  };
 }
 
 export function chargeResult(

@@ -13,15 +13,21 @@ const LONGEST_LINE_BYTES = 512 * 1024;
  */
 export async function* textBlocks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<string> {
   const decoder = new TextDecoder();
+  const decode = (bytes: Uint8Array) => withLineFeeds(decoder.decode(bytes));
   let rest: Uint8Array = new Uint8Array();
   for await (const chunk of chunks) {
     rest = joinBytes([rest, chunk]);
     for (let end = blockEnd(rest); end > 0; end = blockEnd(rest)) {
-      yield decoder.decode(rest.subarray(0, end));
+      yield decode(rest.subarray(0, end));
       rest = rest.subarray(end);
     }
   }
-  if (rest.length > 0) yield decoder.decode(rest);
+  if (rest.length > 0) yield decode(rest);
+}
+
+/** Some Mac programs still end lines with a lone carriage return. */
+function withLineFeeds(block: string): string {
+  return block.includes('\n') ? block : block.replaceAll('\r', '\n');
 }
 
 /** Where the next block ends, or 0 if more bytes are needed first. */

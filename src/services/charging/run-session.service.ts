@@ -1,4 +1,3 @@
-import { nanoid } from 'nanoid/non-secure';
 import {
   insertSample,
   insertSession,
@@ -8,8 +7,7 @@ import {
 } from '@/db/charging.repository';
 import { latestOfThisPhone } from '@/db/records.repository';
 import { curveOf, EMPTY_CURVE, extendCurve } from '@/domain/charging/plateaus';
-import { chargeResult, closed, type Charge, type ChargeSession } from '@/domain/charging/session';
-import type { Sql } from '@/ports/sql';
+import { chargeResult, closed, newSession, type Charge } from '@/domain/charging/session';
 import { readPower } from '../battery/power.service';
 import type { Needs } from '../context';
 import { takeSamples } from './sampler';
@@ -29,7 +27,8 @@ export async function runSession(
   if (state === 'unplugged') return 'unplugged';
   if (levelPct === null) return 'noLevel';
 
-  const session = await db.write((sql) => openSession(sql, clock.now()));
+  const session = newSession(clock.now(), await db.read(latestOfThisPhone));
+  await db.write((sql) => insertSession(sql, session));
   const letScreenLock = system.keepAwake('charging');
   let curve = EMPTY_CURVE;
   try {
@@ -43,28 +42,6 @@ export async function runSession(
     await db.write((sql) => updateSession(sql, closed(session, curve)));
   }
   return 'ended';
-}
-
-async function openSession(sql: Sql, startedAt: number): Promise<ChargeSession> {
-  const record = await latestOfThisPhone(sql);
-  const reference = {
-    capacityMah: record?.fullChargeCapacityMah ?? null,
-    voltageMv: record?.voltageMv ?? null,
-    voltageMinMv: record?.voltageMinMv ?? null,
-    voltageMaxMv: record?.voltageMaxMv ?? null,
-  };
-  const session: ChargeSession = {
-    id: nanoid(),
-    startedAt,
-    endedAt: null,
-    state: 'running',
-    chargerName: null,
-    referenceRecordId: record?.id ?? null,
-    ...reference,
-    ...chargeResult(EMPTY_CURVE, reference),
-  };
-  await insertSession(sql, session);
-  return session;
 }
 
 /** Run at launch: a session that a force-quit cut off closes at its last plugged sample. */

@@ -20,16 +20,20 @@ export async function findOwner(
   asker: Asker,
 ): Promise<DeviceChoice | null> {
   const saved = await context.db.read(listDevices);
+  const declinedIds: string[] = [];
   const ask = () =>
     asker.chooseDevice({
       kind: 'whose',
       figures: found.figures,
       modelName: found.device?.modelName ?? null,
-      choices: deviceChoices(found, saved, context.phone),
+      choices: deviceChoices(found, saved, context.phone, declinedIds),
     });
 
   let owner = (await presumeOwner(context, found, claim, saved)) ?? (await ask());
-  while (owner && !(await fitsHistory(context, found, owner, asker))) owner = await ask();
+  while (owner?.id && !(await fitsHistory(context, found, { ...owner, id: owner.id }, asker))) {
+    declinedIds.push(owner.id);
+    owner = await ask();
+  }
   return owner;
 }
 
@@ -70,10 +74,9 @@ async function recogniseDevice({ db }: Context, found: DatedFindings, saved: Dev
 async function fitsHistory(
   { db }: Context,
   { figures }: DatedFindings,
-  { id, name }: DeviceChoice,
+  { id, name }: Device,
   asker: Asker,
 ): Promise<boolean> {
-  if (id === null) return true;
   const neighbours = await db.read((sql) => neighboursAt(sql, id, figures.measuredAt));
   const fall = newCycleFall(figures, neighbours);
   return fall === null || asker.confirm({ kind: 'batteryReplaced', deviceName: name, fall });

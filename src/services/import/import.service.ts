@@ -4,6 +4,7 @@ import type { FileContent } from '@/domain/import/text-formats';
 import type { IncomingFile } from '@/ports/files';
 import type { Needs } from '../context';
 import { restoreBackup } from '../data/backup.service';
+import { untilAborted } from '../timing';
 import type { ReadWatcher } from './chunks';
 import { addedOrDuplicate, type ImportOutcome } from './outcome';
 import type { Asker } from './questions';
@@ -34,10 +35,15 @@ export async function importItem(
   try {
     if ('findings' in item) return await saveFindings(context, item, user);
 
-    const content = await readFile(context, item.uri, user).catch(() => UNREADABLE);
+    // A cloud provider can take for ever to hand a file over, and Cancel must still work.
+    const content = await Promise.race([
+      readFile(context, item.uri, user).catch(() => UNREADABLE),
+      untilAborted(user.signal),
+    ]);
     // A copy that cannot be deleted now goes at the next launch, and is no reason to refuse.
     await context.files.release(item.uri).catch(() => undefined);
-    return user.signal.aborted ? SKIPPED : await saveContent(context, item.name, content, user);
+    if (!content || user.signal.aborted) return SKIPPED;
+    return await saveContent(context, item.name, content, user);
   } catch {
     return user.signal.aborted ? SKIPPED : UNSAVED;
   }

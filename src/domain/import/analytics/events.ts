@@ -37,12 +37,11 @@ export async function collectEvents(blocks: AsyncIterable<string>) {
 
 /** Each line that holds the term, beside its position. */
 function linesWith(term: string, block: string): [number, string][] {
-  const lineEnd = block.includes('\n') ? '\n' : '\r';
   const lines: [number, string][] = [];
   let found = block.indexOf(term);
   while (found >= 0) {
-    const start = block.lastIndexOf(lineEnd, found) + 1;
-    const end = block.indexOf(lineEnd, found) + 1 || block.length;
+    const start = block.lastIndexOf('\n', found) + 1;
+    const end = block.indexOf('\n', found) + 1 || block.length;
     lines.push([start, block.slice(start, end)]);
     found = block.indexOf(term, end);
   }

@@ -13,7 +13,7 @@ const DEEPEST_JSON_LEVEL = 8;
 
 const KEY_START = String.raw`(?:^|["{,;|\t])[ *•-]{0,40}`;
 const KEY = String.raw`([a-z][\w \u00a0()°µμ-]{2,48})`;
-const SEPARATOR = String.raw`("?) *[:=,;|\t][ \t\u00a0]*"?`;
+const SEPARATOR = String.raw`"? *[:=,;|\t][ \t\u00a0]*"?`;
 // A comma ends the value unless a digit follows, as in `3,000` and `Jan 15, 2026`.
 const VALUE = String.raw`((?:[^,;|"}\t\r\n]|,(?= ?\d)){1,60})`;
 const KEY_AND_VALUE = new RegExp(`${KEY_START}${KEY}(?=(${SEPARATOR}${VALUE}))`, 'gim');
@@ -23,9 +23,10 @@ export function statementsInText(text: string): Statement[] {
   if (!ANY_KEY_WORD.test(text)) return [];
   const textEnd = text.trimEnd().length;
   return [...text.matchAll(KEY_AND_VALUE)].flatMap((match) => {
-    const [upToKeyEnd, key = '', afterKey = '', closingQuote, value = ''] = match;
+    const [upToKeyEnd, key = '', afterKey = '', value = ''] = match;
     // In JSON a comma or brace follows a whole value. Without one, `41` may be the start of `4120`.
-    const isCutOff = closingQuote && match.index + upToKeyEnd.length + afterKey.length >= textEnd;
+    const isCutOff =
+      afterKey.startsWith('":') && match.index + upToKeyEnd.length + afterKey.length >= textEnd;
     return isCutOff ? [] : statement(key.trim(), value.trim(), 0);
   });
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Glyph } from '@/components/Glyph';
@@ -15,11 +16,19 @@ export function ReportRow({ report }: { report: Report }) {
   const title = useFormat().dateTime(report.startedAt);
   const [removeReport] = useRemoveReportMutation();
 
+  const [isSwiped, setIsSwiped] = useState(false);
+  const remove = () => removeReport(report.id);
+
+  // Lifting the finger at the end of a swipe is not a tap.
+  function open() {
+    if (!isSwiped) navigation.navigate('Report', { id: report.id });
+  }
+
   const renderDelete = () => (
     <Pressable
       role="button"
       aria-label={`Delete the report of ${title}`}
-      onPress={() => removeReport(report.id)}
+      onPress={remove}
       className="min-w-24 items-center justify-center gap-1 bg-danger-strong px-3 active:opacity-80"
     >
       <Glyph icon={Trash} color="danger-foreground" />
@@ -28,12 +37,18 @@ export function ReportRow({ report }: { report: Report }) {
   );
 
   return (
-    <Swipeable overshootRight={false} renderRightActions={renderDelete}>
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={renderDelete}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
       <View className="bg-surface">
         <Row
           title={title}
           description={describeCounts(report.items)}
-          onPress={() => navigation.navigate('Report', { id: report.id })}
+          onPress={open}
+          onDelete={remove}
         />
       </View>
     </Swipeable>

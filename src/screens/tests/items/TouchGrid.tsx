@@ -10,7 +10,7 @@ export const ROWS = 14;
 const Cell = memo(function Cell({ isFilled }: { isFilled: boolean }) {
   return (
     <View
-      className={clsx('flex-1 border border-background', isFilled ? 'bg-accent' : 'bg-muted')}
+      className={clsx('flex-1 border border-background', isFilled ? 'bg-accent' : 'bg-border')}
     />
   );
 });

@@ -35,7 +35,7 @@ export const ITEMS: Record<TestItem, ItemDefinition> = {
   touch: {
     icon: Pointer,
     lookFor:
-      'Drag a finger over every cell. One that stays dark, however slowly you go, is a dead spot.',
+      'Drag a finger over every cell. One that stays grey, however slowly you go, is a dead spot.',
     Trial: TouchTrial,
   },
   frontCamera: {
