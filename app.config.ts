@@ -23,6 +23,7 @@ const API_REASONS = {
 
 // Libraries and the project template ask for these, and no feature uses them.
 const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
   'ACTIVITY_RECOGNITION',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
