@@ -26,7 +26,7 @@ export async function happen(event) {
 
 /** Taps the last control of that name, which is the one on top when a sheet is open. */
 export async function tap(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
   await userEvent.press(controls.at(-1));
   await pass(100);
 }

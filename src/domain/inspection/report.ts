@@ -56,8 +56,8 @@ export interface Report {
   items: ItemResult[];
 }
 
-export function firstUntested(items: ItemResult[]): TestItem | null {
-  return items.find(({ result }) => result === 'untested')?.item ?? null;
+export function untestedItems(items: ItemResult[]): TestItem[] {
+  return items.filter(({ result }) => result === 'untested').map(({ item }) => item);
 }
 
 export function wasDenied({ result, note }: ItemResult): boolean {

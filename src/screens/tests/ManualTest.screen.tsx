@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Loaded } from '@/components/Loaded';
-import { firstUntested, type Report, type TestItem } from '@/domain/inspection/report';
+import { untestedItems, type Report, type TestItem } from '@/domain/inspection/report';
 import { useServices } from '@/state/hooks';
 import { useReportQuery } from '@/state/reports.api';
 import { ItemStep } from './components/ItemStep';
@@ -22,13 +22,16 @@ export function ManualTestScreen({
 
 function Steps({ report, retest }: { report: Report; retest?: TestItem }) {
   const navigation = useNavigation();
-  const [item, setItem] = useState(retest ?? firstUntested(report.items));
+  const [[item, ...later], setRemaining] = useState(
+    retest ? [retest] : untestedItems(report.items),
+  );
 
   useEffect(() => {
-    if (item === null) navigation.dispatch(StackActions.popTo('Report', { id: report.id }));
+    if (!item) navigation.dispatch(StackActions.popTo('Report', { id: report.id }));
   }, [item, navigation, report.id]);
 
-  if (item === null) return null;
-  const next = retest ? null : firstUntested(report.items.filter((other) => other.item !== item));
-  return <ItemStep key={item} reportId={report.id} item={item} onDone={() => setItem(next)} />;
+  if (!item) return null;
+  return (
+    <ItemStep key={item} reportId={report.id} item={item} onDone={() => setRemaining(later)} />
+  );
 }

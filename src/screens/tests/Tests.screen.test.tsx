@@ -40,6 +40,13 @@ test('the disclaimer is acknowledged only once', async () => {
   expect(await screen.findByRole('heading', { name: 'Display' })).toBeOnTheScreen();
 });
 
+test('a double tap on Pass does not pass the next item too', async () => {
+  await openItem('touch');
+  await fireEvent.press(screen.getByRole('button', { name: 'Pass' }));
+  await pass(1000);
+  expect(screen.getByRole('heading', { name: 'Touch' })).toBeOnTheScreen();
+});
+
 test('the display is at full brightness only during its six fills', async () => {
   const { state } = await openItem('display');
   await tap('Show the colours');

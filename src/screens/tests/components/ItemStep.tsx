@@ -20,6 +20,7 @@ import {
   type TestResult,
 } from '@/domain/inspection/report';
 import { useSaveResultMutation } from '@/state/reports.api';
+import { useHasJustAppeared } from '../hooks/use-has-just-appeared';
 import { usePermission } from '../hooks/use-permission';
 import { ITEMS } from '../items';
 import { NoAnswer } from './NoAnswer';
@@ -33,6 +34,7 @@ interface ItemStepProps {
 export function ItemStep({ reportId, item, onDone }: ItemStepProps) {
   const { Trial, needs, lookFor } = ITEMS[item];
   const [saveResult, { isLoading }] = useSaveResultMutation();
+  const hasJustAppeared = useHasJustAppeared();
   const form = useForm({ defaultValues: { note: '' } });
   const { permission, askAgain } = usePermission(needs, () =>
     saveResult({ reportId, item, result: 'fail', note: PERMISSION_DENIED }),
@@ -48,7 +50,7 @@ export function ItemStep({ reportId, item, onDone }: ItemStepProps) {
     if (!error) onDone();
   }
 
-  const judgement = { isInRow: true, isDisabled: isLoading };
+  const judgement = { isInRow: true, isDisabled: isLoading || hasJustAppeared };
   const judgements = (
     <ActionRow>
       <Action {...judgement} label="Skip" onPress={() => judge('skipped')} />

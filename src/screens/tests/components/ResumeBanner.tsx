@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Action } from '@/components/Action';
 import { LiveBanner } from '@/components/LiveBanner';
-import { countOf, firstUntested, ITEM_NAMES } from '@/domain/inspection/report';
+import { countOf, ITEM_NAMES, untestedItems } from '@/domain/inspection/report';
 import { useResumableQuery } from '@/state/reports.api';
 
 export function ResumeBanner() {
   const navigation = useNavigation();
   const { data: report } = useResumableQuery();
-  const next = report && firstUntested(report.items);
+  const next = report && untestedItems(report.items)[0];
   if (!report || !next) return null;
 
   const { id: reportId, items } = report;
