@@ -17,13 +17,15 @@
 
 @layer theme {
   :root {
-    /* The stock light grey falls just short of 4.5 on the page background. */
+    /* As text, the stock grey and red fall short of 4.5. */
     @variant light {
       --muted: oklch(0.5 0.014 286);
+      --danger: oklch(0.55 0.21 26);
     }
 
     @variant dark {
       --muted: oklch(0.705 0.015 286);
+      --danger: oklch(0.66 0.2 25);
     }
   }
 }

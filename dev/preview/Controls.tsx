@@ -1,14 +1,15 @@
-import { analyticsHistory } from '../generate/analytics-log';
 import type { StandIns } from '../stand-ins';
 import type { Fault } from '../stand-ins/faults';
 import { Choice, Toggle } from './Choice';
+import { loadHistory } from './history';
 import { systemDialog } from './system-dialog';
 
 const FAULTS: Fault[] = ['works', 'refuses', 'hangs'];
 
 /** The tab at the top of the preview, which steers the stand-ins. */
 export function Controls({ standIns }: { standIns: StandIns }) {
-  const open = () => systemDialog((answer) => <Panel {...standIns} close={() => answer(null)} />);
+  const open = () =>
+    systemDialog((answer) => <Panel standIns={standIns} close={() => answer(null)} />);
   return (
     <button className="preview-tab" onClick={open}>
       Dev
@@ -16,20 +17,16 @@ export function Controls({ standIns }: { standIns: StandIns }) {
   );
 }
 
-function Panel({ ports, hardware, faults, shareToApp, close }: StandIns & { close(): void }) {
+function Panel({ standIns, close }: { standIns: StandIns; close(): void }) {
+  const { ports, hardware, faults } = standIns;
   const { battery, system, phone } = ports;
   const levelPct = Math.floor(battery.settings.levelPct);
-
-  function loadHistory() {
-    shareToApp(analyticsHistory(14, Date.now()));
-    close();
-  }
 
   return (
     <>
       <h2>Stand-in phone</h2>
       <button onClick={close}>Done</button>
-      <button onClick={loadHistory}>Load two weeks of history</button>
+      <button onClick={() => loadHistory(standIns).then(close)}>Load two weeks of history</button>
       <Choice
         label="System"
         options={['ios', 'android']}

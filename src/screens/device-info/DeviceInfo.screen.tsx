@@ -16,8 +16,8 @@ export function DeviceInfoScreen() {
   const { phone } = useServices();
   return (
     <ImportPage footer={<ImportAction label="Import Diagnosis" tone="main" />}>
-      <ThisPhone />
       <Loaded query={useConfigsQuery()}>{(configs) => <Configurations configs={configs} />}</Loaded>
+      <ThisPhone />
       <Guide
         name="How to make a diagnosis"
         steps={phone.system === 'ios' ? SYSDIAGNOSE_GUIDE : BUG_REPORT_GUIDE}

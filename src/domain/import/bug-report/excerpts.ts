@@ -53,7 +53,7 @@ const OPENING_BYTES = 4096;
 /** Whether a file that starts with these bytes is the main text of a bug report. */
 export function opensLikeReport(head: Uint8Array): boolean {
   const opening = new TextDecoder().decode(head.subarray(0, OPENING_BYTES));
-  return opening.split('\n').some((line) => line.startsWith(REPORT_MARKER));
+  return opening.split(/[\r\n]/).some((line) => line.startsWith(REPORT_MARKER));
 }
 
 export async function takeExcerpts(blocks: AsyncIterable<string>): Promise<Excerpts> {

@@ -10,10 +10,17 @@ import { useFormat } from '@/state/hooks';
 
 const SERIES: { value: Scenario; label: string }[] = [
   { value: 'total', label: 'Total' },
-  { value: 'screenOn', label: 'Screen on' },
+  { value: 'screenOn', label: 'On' },
   { value: 'screenOff', label: 'Off' },
   { value: 'background', label: 'Background' },
 ];
+
+const SUBTITLES: Record<Scenario, string> = {
+  total: 'Over all unplugged time',
+  screenOn: 'With the screen on',
+  screenOff: 'With the screen off',
+  background: 'Awake with the screen off',
+};
 
 export function DrainTrendCard({ usage }: { usage: UsageSpan[] }) {
   const format = useFormat();
@@ -28,7 +35,7 @@ export function DrainTrendCard({ usage }: { usage: UsageSpan[] }) {
   const average = drainPctPerHour(addUp(spansOf(scenario, usage)));
 
   return (
-    <Panel title="Drain by date">
+    <Panel title="Drain by date" subtitle={SUBTITLES[scenario]}>
       {options.length > 1 && (
         <ChoiceStrip label="Scenario" options={options} value={scenario} onChange={setChosen} />
       )}
