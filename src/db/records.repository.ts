@@ -120,10 +120,3 @@ export function latestOfThisPhone(sql: Sql): Promise<BatteryRecord | null> {
      ${NEWEST_FIRST} LIMIT 1`,
   );
 }
-
-export function allRecords(sql: Sql): Promise<(BatteryRecord & { deviceName: string })[]> {
-  return sql.all(
-    `SELECT batteryRecord.*, name AS deviceName FROM batteryRecord JOIN device ON device.id = deviceId
-     ORDER BY name, measuredAt`,
-  );
-}

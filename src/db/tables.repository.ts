@@ -1,4 +1,5 @@
 import { TABLE_NAMES, type Tables } from '@/domain/backup/tables';
+import type { Pace } from '@/domain/pace';
 import type { Sql, SqlValue } from '@/ports/sql';
 import { insertRows } from './rows';
 
@@ -8,13 +9,13 @@ type AnyRow = Record<string, SqlValue>;
 const ROWS_PER_READ = 500;
 
 /** Everything that a backup holds. The photo scan is not in it: it is a cache of this phone's library. */
-export async function readTables(sql: Sql, pace: () => Promise<void>): Promise<Tables> {
+export async function readTables(sql: Sql, pace: Pace): Promise<Tables> {
   const tables: Record<string, AnyRow[]> = {};
   for (const name of TABLE_NAMES) tables[name] = await readTable(sql, name, pace);
   return tables as Tables;
 }
 
-async function readTable(sql: Sql, name: string, pace: () => Promise<void>): Promise<AnyRow[]> {
+export async function readTable<Name extends TableName>(sql: Sql, name: Name, pace: Pace) {
   const rows: AnyRow[] = [];
   let lastPosition = 0;
   for (;;) {
@@ -26,7 +27,7 @@ async function readTable(sql: Sql, name: string, pace: () => Promise<void>): Pro
       rows.push(row);
       lastPosition = position;
     }
-    if (page.length < ROWS_PER_READ) return rows;
+    if (page.length < ROWS_PER_READ) return rows as Tables[Name];
     await pace();
   }
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
-import { textCell, writeCsv } from './csv';
+import { csvFile, csvLine, textCell } from './csv';
 
 test.each([
   '=1+1',
@@ -26,7 +26,7 @@ test('any text stays in its own cell', () => {
   const awkward = fc.string({ unit: fc.constantFrom('a', '"', ',', ';', '\n', '\r\n', '🔋') });
   fc.assert(
     fc.property(awkward, (text) => {
-      const { data } = Papa.parse(writeCsv(['a', 'b'], [[text, 'end']]), { delimiter: ',' });
+      const { data } = Papa.parse(csvFile(['a,b', csvLine([text, 'end'])]), { delimiter: ',' });
       expect(data[1]).toEqual([text, 'end']);
     }),
   );

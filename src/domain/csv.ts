@@ -16,6 +16,10 @@ export function instantCell(at: number | null): string | null {
 }
 
 /** An unknown value is an empty cell. */
-export function writeCsv(fields: string[], data: (string | number | null)[][]): string {
-  return BYTE_ORDER_MARK + Papa.unparse({ fields, data });
+export function csvLine(cells: (string | number | null)[]): string {
+  return Papa.unparse([cells]);
+}
+
+export function csvFile(lines: string[]): string {
+  return BYTE_ORDER_MARK + lines.join('\r\n');
 }

@@ -1,3 +1,4 @@
+import type { Pace } from '@/domain/pace';
 import type { Clock } from '@/ports/clock';
 
 // Short enough that a touch is answered within a frame or two.
@@ -11,7 +12,7 @@ export function wait(clock: Clock, delayMs: number): Promise<void> {
 }
 
 /** Long work awaits the returned function often. It gives the screen a turn when one is due. */
-export function createPacer(clock: Clock): () => Promise<void> {
+export function createPacer(clock: Clock): Pace {
   let sliceStartMs = clock.steadyMs();
   return async () => {
     if (clock.steadyMs() - sliceStartMs < SLICE_MS) return;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { pickLoosely, type JsonObject } from '@/domain/import/json';
 import { refusal, type Refusal } from '@/domain/import/refusal';
+import type { Pace } from '@/domain/pace';
 import { ROW_SCHEMAS, TABLE_NAMES, type Tables } from './tables';
 
 export const BACKUP_FORMAT = 'cellgauge-backup';
@@ -16,9 +17,6 @@ export interface Backup extends z.infer<typeof headerSchema> {
   kind: 'backup';
   tables: Tables;
 }
-
-/** Awaited between rows, so that the screen gets its turns. */
-type Pace = () => Promise<void>;
 
 /** One JSON object, with a row on each line. */
 export async function writeBackup(

@@ -1,4 +1,5 @@
-import { instantCell, textCell, writeCsv } from '@/domain/csv';
+import { csvFile, csvLine, instantCell, textCell } from '@/domain/csv';
+import type { Pace } from '@/domain/pace';
 import { healthPct } from './health';
 import type { BatteryRecord } from './record';
 
@@ -17,16 +18,33 @@ const PLAIN_COLUMNS = [
   'source',
 ] as const;
 
-export function recordsCsv(records: (BatteryRecord & { deviceName: string })[]): string {
-  return writeCsv(
-    ['device', 'measuredAt', 'healthPct', ...PLAIN_COLUMNS, 'sourceFileName', 'importedAt'],
-    records.map((record) => [
-      textCell(record.deviceName),
-      instantCell(record.measuredAt),
-      healthPct(record),
-      ...PLAIN_COLUMNS.map((column) => record[column]),
-      textCell(record.sourceFileName),
-      instantCell(record.importedAt),
+export async function recordsCsv(
+  records: BatteryRecord[],
+  deviceNames: Map<string, string>,
+  pace: Pace,
+) {
+  const lines = [
+    csvLine([
+      'device',
+      'measuredAt',
+      'healthPct',
+      ...PLAIN_COLUMNS,
+      'sourceFileName',
+      'importedAt',
     ]),
-  );
+  ];
+  for (const record of records) {
+    lines.push(
+      csvLine([
+        textCell(deviceNames.get(record.deviceId) ?? ''),
+        instantCell(record.measuredAt),
+        healthPct(record),
+        ...PLAIN_COLUMNS.map((column) => record[column]),
+        textCell(record.sourceFileName),
+        instantCell(record.importedAt),
+      ]),
+    );
+    await pace();
+  }
+  return csvFile(lines);
 }

@@ -1,5 +1,6 @@
 import { BACKUP_FORMAT, readBackup, type Backup } from '@/domain/backup/file';
 import { CONFIG_FORMAT, readConfigJson, type SharedConfig } from '@/domain/config/config';
+import type { Pace } from '@/domain/pace';
 import { isAnalyticsLog, readAnalyticsLog } from './analytics/read-analytics-log';
 import { isLegacyLog, readLegacyLog } from './analytics/read-legacy-log';
 import type { Findings } from './findings';
@@ -8,8 +9,6 @@ import { readPlainFile } from './plain/read-plain-file';
 import { refusal, type Refusal } from './refusal';
 
 export type FileContent = Findings | SharedConfig | Backup | Refusal;
-
-type Pace = () => Promise<void>;
 
 interface TextFormat {
   matches(head: string): boolean;

@@ -1,6 +1,7 @@
 import { sort } from 'd3-array';
+import type { Pace } from '@/domain/pace';
 import type { MediaItem } from './item';
-import { bestFirst, type Group, type Pace } from './keeper';
+import { bestFirst, type Group } from './keeper';
 
 /** The files that share their size and pixel hash with another, and so are worth a digest. */
 export async function possibleDuplicates(items: MediaItem[], pace: Pace): Promise<MediaItem[]> {

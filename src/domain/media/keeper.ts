@@ -8,9 +8,6 @@ export interface Group {
   others: MediaItem[];
 }
 
-/** Long work awaits this often, so that the caller can give the screen a turn. */
-export type Pace = () => Promise<void>;
-
 /** Sorts the one most worth keeping first. `linkCount` is how many others a photo is like. */
 export function bestFirst(
   items: MediaItem[],

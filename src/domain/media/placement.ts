@@ -1,6 +1,7 @@
+import type { Pace } from '@/domain/pace';
 import { localDay } from '../time';
 import type { MediaItem } from './item';
-import type { Group, Pace } from './keeper';
+import type { Group } from './keeper';
 import { metadataKinds, type FindingKind } from './kinds';
 import { isBlurry } from './sharpness';
 

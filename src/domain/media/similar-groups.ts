@@ -1,5 +1,6 @@
+import type { Pace } from '@/domain/pace';
 import type { MediaItem } from './item';
-import { bestFirst, type Group, type Pace } from './keeper';
+import { bestFirst, type Group } from './keeper';
 
 /** For each photo, those that it was compared with and found similar to. */
 export type Links = Map<MediaItem, Set<MediaItem>>;

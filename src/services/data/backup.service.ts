@@ -1,6 +1,6 @@
-import { refreshDevices } from '@/db/devices.repository';
-import { allRecords } from '@/db/records.repository';
-import { insertTables, readTables } from '@/db/tables.repository';
+import { sort } from 'd3-array';
+import { listDevices, refreshDevices } from '@/db/devices.repository';
+import { insertTables, readTable, readTables } from '@/db/tables.repository';
 import { writeBackup, type Backup } from '@/domain/backup/file';
 import { missingRows } from '@/domain/backup/merge';
 import { recordsCsv } from '@/domain/battery/records-csv';
@@ -63,9 +63,13 @@ export async function shareRecordsCsv({
   clock,
   shareSheet,
 }: Needs<'db' | 'clock' | 'shareSheet'>) {
+  const pace = createPacer(clock);
+  const records = await db.read((sql) => readTable(sql, 'batteryRecord', pace));
+  const oldestFirst = sort(records, (record) => record.measuredAt);
+  const deviceNames = new Map((await db.read(listDevices)).map(({ id, name }) => [id, name]));
   await shareSheet.shareText({
     fileName: `cellgauge-records-${localDay(clock.now())}.csv`,
     mimeType: 'text/csv',
-    text: recordsCsv(await db.read(allRecords)),
+    text: await recordsCsv(oldestFirst, deviceNames, pace),
   });
 }

@@ -1,5 +1,5 @@
 import type { Database } from '@/db/database';
-import type { Pace } from '@/domain/media/keeper';
+import type { Pace } from '@/domain/pace';
 import type { Clock } from '@/ports/clock';
 import type { MediaLibrary } from '@/ports/media-library';
 

@@ -7,9 +7,9 @@ import {
   type Membership,
 } from '@/db/media-finding.repository';
 import { rankFirstAmongCopies, rankFirstAmongSimilar } from '@/db/media-item.repository';
-import type { Pace } from '@/domain/media/keeper';
 import type { GroupKind } from '@/domain/media/kinds';
 import { resemblesKeeper } from '@/domain/media/similarity';
+import type { Pace } from '@/domain/pace';
 import type { Sql } from '@/ports/sql';
 import { createPacer } from '../timing';
 import { createComparer, pairOf } from './comparer';

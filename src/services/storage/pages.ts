@@ -1,5 +1,5 @@
+import type { Pace } from '@/domain/pace';
 import { range } from 'd3-array';
-import type { Pace } from '@/domain/media/keeper';
 
 // Without a JIT, this many rows are read or written in a few milliseconds.
 export const PAGE_SIZE = 200;

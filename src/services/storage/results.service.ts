@@ -7,9 +7,9 @@ import {
   type MediaFinding,
   type ScanSummary,
 } from '@/domain/media/finding';
-import type { Pace } from '@/domain/media/keeper';
 import { FINDING_KINDS, type FindingKind } from '@/domain/media/kinds';
 import { createSpaceTally, isFreeable } from '@/domain/media/selection';
+import type { Pace } from '@/domain/pace';
 import type { Sql } from '@/ports/sql';
 import { createPacer } from '../timing';
 import type { StorageDeps } from './context';

@@ -2,9 +2,9 @@ import { deleteSomeFindings, dropFindingsOf, insertFindings } from '@/db/media-f
 import { readStaleKeys } from '@/db/media-item.repository';
 import type { ScanRecord } from '@/domain/media/finding';
 import type { MediaItem } from '@/domain/media/item';
-import type { Pace } from '@/domain/media/keeper';
 import { isJudgedByPixels, type FindingKind } from '@/domain/media/kinds';
 import type { Placement } from '@/domain/media/placement';
+import type { Pace } from '@/domain/pace';
 import type { Sql } from '@/ports/sql';
 import { inPages, PAGE_SIZE } from './pages';
 

@@ -1,0 +1,2 @@
+/** Long work awaits this often, so that the screen gets its turns. */
+export type Pace = () => Promise<void>;
