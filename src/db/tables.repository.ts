@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type Tables } from '@/domain/backup/tables';
+import { TABLE_NAMES, type TableName, type Tables } from '@/domain/backup/tables';
 import type { Pace } from '@/domain/pace';
 import type { Sql, SqlValue } from '@/ports/sql';
 import { insertRows } from './rows';

@@ -3,7 +3,7 @@ const CARRIAGE_RETURN = 0x0d;
 const COMMA = 0x2c;
 
 // Strings this small decode three times as fast as strings of 256 KB.
-const BLOCK_BYTES = 32 * 1024;
+const BLOCK_BYTES = 16 * 1024;
 // A longer line is handed on in parts, so that memory stays flat whatever the file holds.
 const LONGEST_LINE_BYTES = 512 * 1024;
 
@@ -16,7 +16,10 @@ export async function* textBlocks(chunks: AsyncIterable<Uint8Array>): AsyncGener
   const decode = (bytes: Uint8Array) => withLineFeeds(decoder.decode(bytes));
   let rest: Uint8Array = new Uint8Array();
   for await (const chunk of chunks) {
-    rest = joinBytes([rest, chunk]);
+    // Only the line that straddles two chunks is copied.
+    const straddleEnd = rest.length > 0 ? chunk.indexOf(LINE_FEED) + 1 : 0;
+    if (straddleEnd > 0) yield decode(joinBytes([rest, chunk.subarray(0, straddleEnd)]));
+    rest = straddleEnd > 0 ? chunk.subarray(straddleEnd) : joinBytes([rest, chunk]);
     for (let end = blockEnd(rest); end > 0; end = blockEnd(rest)) {
       yield decode(rest.subarray(0, end));
       rest = rest.subarray(end);
