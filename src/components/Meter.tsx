@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { clamp } from '@/domain/numbers';
 
-export const METER_TONES = {
+const METER_TONES = {
   accent: { track: 'bg-accent-soft', fill: 'bg-accent' },
   success: { track: 'bg-success-soft', fill: 'bg-success' },
   warning: { track: 'bg-warning-soft', fill: 'bg-warning' },

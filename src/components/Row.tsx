@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Glyph } from './Glyph';
 import { Figure } from './Type';
+import { useIsCramped } from './use-is-cramped';
 
 interface RowContent {
   title: string;
@@ -70,14 +71,17 @@ export function CheckRow({ role = 'checkbox', isChecked, onPress, ...content }: 
 }
 
 function RowBody({ title, description, icon, value, accessory }: RowContent) {
+  const isStacked = useIsCramped(300);
+  const hasValue = value !== undefined;
   return (
     <>
       {icon && <Glyph icon={icon} />}
       <ListGroup.ItemContent>
         <ListGroup.ItemTitle>{title}</ListGroup.ItemTitle>
         {description ? <ListGroup.ItemDescription>{description}</ListGroup.ItemDescription> : null}
-      </ListGroup.ItemContent>
-      {value !== undefined && (
+        {hasValue && isStacked && <Figure value={value} className="font-semibold text-base" />}
+      </ListGroup.ItemContent>{' '}
+      {hasValue && !isStacked && (
         <View className="max-w-1/2">
           <Figure value={value} className="text-right font-semibold text-base" />
         </View>

@@ -13,7 +13,7 @@ export function TabSlab({ title }: { title: string }) {
   const navigation = useNavigation();
   return (
     <Slab>
-      <Headline numberOfLines={1} className="flex-1 pl-2 text-3xl">
+      <Headline numberOfLines={1} maxFontSizeMultiplier={1.2} className="flex-1 pl-2 text-3xl">
         {title}
       </Headline>
       <RoundAction

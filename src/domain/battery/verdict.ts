@@ -10,7 +10,7 @@ const AGEING_BELOW_PCT = 85;
 const NOISE_PCT = 3;
 
 // Two weeks take in weekdays and weekends. Habits from over three months ago say little.
-export const MIN_PACE_DAYS = 13;
+const MIN_PACE_DAYS = 13;
 const PACE_WINDOW_DAYS = 90;
 // With fewer whole cycles than this, one more or less moves the pace by over a fifth.
 const MIN_PACE_CYCLES = 5;

@@ -4,7 +4,7 @@ import { spanHours, type Scenario, type UsageSpan } from './usage';
 
 export const MIN_SAMPLES = 3;
 export const MIN_CONFIDENT_DAYS = 3;
-export const RUNTIME_DAYS = 14;
+const RUNTIME_DAYS = 14;
 /** "Light use" has the screen on for this many minutes of each hour. */
 export const LIGHT_USE_SCREEN_MINUTES = 10;
 

@@ -22,7 +22,7 @@ const STYLE = `
   h2 { margin: 16px 0 4px; font-size: 13px; }
   p { margin: 0; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  th, td { padding: 4px 0; border-top: 1px solid #e4e4e7; text-align: left; vertical-align: top; }
+  th, td { padding: 3px 0; border-top: 1px solid #e4e4e7; text-align: left; vertical-align: top; }
   .brand { color: #0a6fd6; font-weight: 700; }
   .figure { font-size: 18px; font-weight: 700; }
   .muted, .facts th { color: #5f5f68; font-weight: 400; }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/domain/time';
 import type { MonitorValues } from './watch.service';
 
-export const HISTORY_MS = 2 * MINUTE_MS;
+const HISTORY_MS = 2 * MINUTE_MS;
 
 type Trail = { at: number; value: number }[];
 
