@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Glyph } from './Glyph';
 import { Body } from './Type';
+import { useAnnouncement } from './use-announcement';
 
 const VISIBLE_MS = 5000;
 
@@ -19,12 +20,13 @@ export function Notices() {
 }
 
 function Notice({ text, icon }: { text?: string; icon: typeof CircleAlert }) {
+  useAnnouncement(text);
   if (!text) return null;
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
+
       className="mx-4 flex-row items-center gap-3 self-stretch rounded-3xl bg-foreground p-4"
     >
       <Glyph icon={icon} color="background" />

@@ -80,7 +80,7 @@ function RowBody({ title, description, icon, value, accessory }: RowContent) {
         <ListGroup.ItemTitle>{title}</ListGroup.ItemTitle>
         {description ? <ListGroup.ItemDescription>{description}</ListGroup.ItemDescription> : null}
         {hasValue && isStacked && <Figure value={value} className="font-semibold text-base" />}
-      </ListGroup.ItemContent>{' '}
+      </ListGroup.ItemContent>
       {hasValue && !isStacked && (
         <View className="max-w-1/2">
           <Figure value={value} className="text-right font-semibold text-base" />

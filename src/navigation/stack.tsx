@@ -25,6 +25,8 @@ import { PushedSlab } from './TopSlab';
 export const stack = createNativeStackNavigator({
   screenLayout: screenBoundary,
   screenOptions: {
+    // From iOS 26 a drag anywhere goes back, which would take over a touch on a chart.
+    fullScreenGestureEnabled: false,
     header: ({ options, route, navigation }) => (
       <PushedSlab title={options.title ?? route.name} onBack={navigation.goBack} />
     ),

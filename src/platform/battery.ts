@@ -16,10 +16,18 @@ const STATES: Record<BatteryState, PowerState | null> = {
   [BatteryState.FULL]: 'full',
 };
 
+/** Some Android phones say "discharging" while they rest on a charger. */
+async function powerState(): Promise<PowerState | null> {
+  const state = STATES[await getBatteryStateAsync()];
+  if (state !== 'unplugged') return state;
+  const gauge = await DeviceProbes?.battery?.();
+  return gauge && gauge.plugged > 0 ? 'paused' : state;
+}
+
 export const battery: BatterySource = {
   async power() {
-    const [share, state] = await Promise.all([getBatteryLevelAsync(), getBatteryStateAsync()]);
-    return { levelPct: wholePercent(share), state: STATES[state] };
+    const [share, state] = await Promise.all([getBatteryLevelAsync(), powerState()]);
+    return { levelPct: wholePercent(share), state };
   },
   gauge: async () => (await DeviceProbes?.battery?.()) ?? null,
   onPlugChange(listener) {

@@ -1,30 +1,40 @@
 import { Directory, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { IncomingFile, ShareInbox } from '@/ports/files';
+
+type Listener = (files: IncomingFile[]) => void;
 
 // Android announces a share with this link. iOS opens the app with the URI of a copy.
 const ANDROID_SHARE = /^\w+:\/\/expo-sharing/;
 
 // The system goes on reporting the link that launched the app.
-let isLaunchHandled = false;
+let isLaunchUrlRead = false;
 
 export const inbox: ShareInbox = {
   onReceive(listener) {
-    function handle(url: string | null | undefined) {
-      if (url?.startsWith('file:')) listener([named(url)]);
-      else if (url && ANDROID_SHARE.test(url)) listener(takeAndroidShare());
-    }
-
-    if (!isLaunchHandled) void launchUrl().then(handle);
-    isLaunchHandled = true;
-    const subscription = Linking.addEventListener('url', ({ url }) => handle(url));
+    void deliverWaiting(listener);
+    const subscription = Linking.addEventListener('url', ({ url }) => deliver(url, listener));
     return () => subscription.remove();
   },
 };
 
+function deliver(url: string, listener: Listener): void {
+  if (url.startsWith('file:')) listener([named(url)]);
+  else if (ANDROID_SHARE.test(url)) listener(takeAndroidShare());
+}
+
+/** When Android has rebuilt the app's activity, a share can be waiting that no link announces. */
+async function deliverWaiting(listener: Listener): Promise<void> {
+  const url = isLaunchUrlRead ? null : await readLaunchUrl();
+  const waiting = Platform.OS === 'android' ? takeAndroidShare() : [];
+  if (waiting.length > 0) listener(waiting);
+  else if (url) deliver(url, listener);
+}
+
 /** Also deletes the copies that an earlier run left in the iOS inbox when it was force-quit. */
-async function launchUrl() {
+async function readLaunchUrl() {
+  isLaunchUrlRead = true;
   const folder = new Directory(Paths.document, 'Inbox');
   const copies = folder.exists ? folder.list() : [];
   const url = await Linking.getInitialURL();
@@ -39,6 +49,8 @@ function takeAndroidShare(): IncomingFile[] {
   return values.filter((value) => value.startsWith('content:')).map(named);
 }
 
+/** Many Android URIs end in a mere number. */
 function named(uri: string): IncomingFile {
-  return { uri, name: decodeURIComponent(uri).split('/').at(-1) || 'Shared file' };
+  const tail = decodeURIComponent(uri).split('/').at(-1);
+  return { uri, name: tail?.includes('.') ? tail : 'Shared file' };
 }

@@ -11,9 +11,13 @@ export const volume: Volume = {
   async set(value) {
     const manager = await library();
     await manager.setVolume(value);
+    // On iOS, setting the volume hides the system's slider until it is asked for again.
+    await manager.showNativeVolumeUI({ enabled: true });
   },
   async watch(listener) {
     const manager = await library();
+    // iOS reports changes only to an active audio session, and a lock or a tone ends that.
+    await manager.setActive(true, false);
     // With the system's slider hidden, Android's keys always move the media volume.
     await manager.showNativeVolumeUI({ enabled: false });
     const subscription = manager.addVolumeListener(({ volume: value, type = 'music' }) => {

@@ -6,6 +6,7 @@ import { TextField } from 'heroui-native/text-field';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { CheckRow } from '../Row';
+import { useAnnouncement } from '../use-announcement';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -14,13 +15,14 @@ interface Binding<Values extends FieldValues, Output> {
   hint?: string;
 }
 
-type InputProps = Pick<TextInputProps, 'keyboardType' | 'placeholder' | 'maxLength' | 'multiline'>;
+type InputProps = Pick<TextInputProps, 'keyboardType' | 'placeholder' | 'maxLength'>;
 
 export function Field<Values extends FieldValues, Output>(
   props: Binding<Values, Output> & InputProps,
 ) {
   const { control, name, label, hint, ...inputProps } = props;
   const { field, fieldState } = useController({ control, name });
+  useAnnouncement(fieldState.error?.message);
   return (
     <TextField isInvalid={fieldState.invalid}>
       <Label>{label}</Label>
@@ -29,6 +31,7 @@ export function Field<Values extends FieldValues, Output>(
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
+        returnKeyType="done"
         className="text-base"
         {...inputProps}
       />

@@ -11,6 +11,7 @@ import { RoundAction } from '../Action';
 import { Glyph } from '../Glyph';
 import { Panel } from '../Panel';
 import { Body, Caption } from '../Type';
+import { useAnnouncement } from '../use-announcement';
 
 export function ImportSummary({ items }: { items: ImportedItem[] }) {
   const dispatch = useAppDispatch();
@@ -19,25 +20,26 @@ export function ImportSummary({ items }: { items: ImportedItem[] }) {
     items.filter(({ outcome }) => outcome.kind === kind).length;
   const added = count('added') + count('restored');
 
+  const title = added > 0 ? 'Import finished' : 'No record was added';
+  useAnnouncement(title);
+
   return (
-    <View aria-live="polite">
-      <Panel
-        title={added > 0 ? 'Import finished' : 'No record was added'}
-        subtitle={dotted(
-          `${added} added`,
-          count('duplicate') > 0 && format.count(count('duplicate'), 'duplicate'),
-          count('refused') > 0 && `${count('refused')} refused`,
-          count('skipped') > 0 && `${count('skipped')} skipped`,
-        )}
-        accessory={
-          <RoundAction label="Dismiss" icon={X} onPress={() => dispatch(summaryDismissed())} />
-        }
-      >
-        {items.map((item, index) => (
-          <ItemRemarks key={index} {...item} />
-        ))}
-      </Panel>
-    </View>
+    <Panel
+      title={title}
+      subtitle={dotted(
+        `${added} added`,
+        count('duplicate') > 0 && format.count(count('duplicate'), 'duplicate'),
+        count('refused') > 0 && `${count('refused')} refused`,
+        count('skipped') > 0 && `${count('skipped')} skipped`,
+      )}
+      accessory={
+        <RoundAction label="Dismiss" icon={X} onPress={() => dispatch(summaryDismissed())} />
+      }
+    >
+      {items.map((item, index) => (
+        <ItemRemarks key={index} {...item} />
+      ))}
+    </Panel>
   );
 }
 

@@ -37,6 +37,15 @@ test('a session goes on in another tab', async () => {
   expect(screen.getByText('46% · 6 min')).toBeOnTheScreen();
 });
 
+test('a session goes on when Android mounts the app anew', async () => {
+  const phone = await launchApp();
+  await startSession();
+  await screen.unmount();
+  await launchApp(phone);
+  await openTab('Charging');
+  expect(await screen.findByText('Session running')).toBeOnTheScreen();
+});
+
 test('a double tap on Start makes one session', async () => {
   const phone = await launchApp();
   await openTab('Charging');

@@ -21,7 +21,10 @@ export function ThisPhone() {
   const { width, height, scale } = phone.screen;
 
   return (
-    <Group caption="This phone">
+    <Group
+      caption="This phone"
+      footnote="Storage and memory are what the system leaves to apps, which can be less than the box says."
+    >
       <Row icon={Smartphone} title="Model" value={phone.modelName} />
       <Row icon={Layers} title="System" value={systemLabel(phone)} />
       <Row

@@ -36,7 +36,7 @@ function Fills({ onClose }: { onClose(): void }) {
   useHardware(holdFullBrightness);
   const fill = FILLS[index];
   return (
-    <FullScreen onClose={onClose}>
+    <FullScreen onBack={onClose}>
       <Pressable
         role="button"
         aria-label={`${fill?.name} fill, ${index + 1} of ${FILLS.length}`}

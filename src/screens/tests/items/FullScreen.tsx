@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Modal, StatusBar } from 'react-native';
 
 /** Covers the whole display, the status bar included. */
-export function FullScreen({ onClose, children }: { onClose(): void; children: ReactNode }) {
+export function FullScreen({ onBack, children }: { onBack?(): void; children: ReactNode }) {
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onBack}>
       <StatusBar hidden />
       {children}
     </Modal>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
 import { Body, Caption } from '@/components/Type';
+import { useAnnouncement } from '@/components/use-announcement';
 
 interface LampProps {
   icon: LucideIcon;
@@ -15,11 +16,12 @@ interface LampProps {
 
 /** Lights up when its part of the hardware does something. */
 export function Lamp({ icon, label, activity, whenIdle }: LampProps) {
+  useAnnouncement(activity && `${label}: ${activity}`);
   return (
     <View
       accessible
       role="listitem"
-      aria-live="polite"
+
       className={clsx(
         'min-w-28 grow basis-0 items-center gap-1 rounded-2xl p-4',
         activity ? 'bg-accent-soft' : 'bg-surface-secondary',

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Action } from '@/components/Action';
 import { Panel } from '@/components/Panel';
 import { Body, Caption } from '@/components/Type';
@@ -57,7 +58,10 @@ interface PadProps {
 }
 
 function Pad({ filled, onTouch, onClose }: PadProps) {
-  const { clock } = useServices();
+  const { clock, phone } = useServices();
+  const insets = useSafeAreaInsets();
+  // Android's navigation bar takes the touches under it, and those cells would look dead.
+  const marginBottom = phone.system === 'android' ? insets.bottom : 0;
   const [size, setSize] = useState<{ width: number; height: number }>(useWindowDimensions());
   const [isTouching, setIsTouching] = useState(false);
   const close = useEffectEvent(onClose);
@@ -73,12 +77,13 @@ function Pad({ filled, onTouch, onClose }: PadProps) {
     onTouch(row * COLUMNS + column);
   }
 
+  // Back is ignored, since on Android a drag in from the side is that gesture.
   return (
-    <FullScreen onClose={onClose}>
+    <FullScreen>
       <View
         accessible
         aria-label="Touch grid"
-        className="flex-1"
+        style={{ flex: 1, marginBottom }}
         onLayout={(event) => setSize(event.nativeEvent.layout)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={touch}
