@@ -15,10 +15,12 @@ function userOf(page) {
     page,
     tap: (name, role = 'button') => control(name, role).click(),
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
-    async look(name) {
+    async look(name, colorScheme) {
+      await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
       assert.deepEqual(await poorControls(page), [], `Controls on “${name}” lack a name or size.`);
-      if (process.argv.includes('--screenshots')) await saveScreenshots(page, name);
+      if (process.argv.includes('--screenshots'))
+        await saveScreenshot(page, `${name}-${colorScheme}`);
     },
   };
 }
@@ -35,14 +37,10 @@ async function poorControls(page) {
   return controls.filter(({ name, size }) => !name || size < TOUCH_TARGET);
 }
 
-async function saveScreenshots(page, name) {
+async function saveScreenshot(page, name) {
   mkdirSync(SCREENSHOTS, { recursive: true });
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
-    const picture = await page.screenshot({ style: '.preview-tab { display: none }' });
-    await sharp(picture).png({ palette: true }).toFile(`${SCREENSHOTS}/${name}-${colorScheme}.png`);
-  }
+  const picture = await page.screenshot({ style: '.preview-tab { display: none }' });
+  await sharp(picture).png({ palette: true }).toFile(`${SCREENSHOTS}/${name}.png`);
 }
 
 async function battery({ tap, see, look }) {
@@ -53,14 +51,15 @@ async function battery({ tap, see, look }) {
   await see('14 added');
   await tap('Dismiss');
   await see('14 samples');
-  await look('battery');
+  await look('battery', 'dark');
 }
 
 async function charging({ tap, see, look }) {
   await tap('Charging', 'tab');
   await tap('Start Session');
-  await see('Battery power');
-  await look('charging');
+  await see(/^[5-9]\d% · /);
+  await see('1.0%/min');
+  await look('charging', 'light');
   await tap('Stop');
   await see('Last session');
 }
@@ -70,7 +69,7 @@ async function monitor({ page, tap, see, look }) {
   await see('Whole phone, all cores');
   // Lets the sparklines grow.
   await page.waitForTimeout(12_000);
-  await look('monitor');
+  await look('monitor', 'dark');
 }
 
 async function storage({ tap, see, look }) {
@@ -79,7 +78,7 @@ async function storage({ tap, see, look }) {
   await see('Scan again');
   await tap(/^Similar photos/);
   await tap('Select all');
-  await look('storage');
+  await look('storage', 'light');
   await tap('Delete');
   await tap('Allow');
   await see(/items deleted/);
@@ -96,7 +95,7 @@ async function tests({ page, tap, see, look }) {
     await tap(step === 7 ? 'Fail' : 'Pass');
   }
   await see('Share PDF');
-  await look('tests');
+  await look('tests', 'dark');
   await tap('Go back');
 }
 
