@@ -16,7 +16,6 @@ export function Panel({ title, subtitle, accessory, children }: PanelProps) {
     <Card className="gap-4">
       {title && (
         <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
-          {' '}
           <View className="min-w-1/2 flex-1">
             <Card.Title role="heading">{title}</Card.Title>
             {subtitle && <Caption>{subtitle}</Caption>}

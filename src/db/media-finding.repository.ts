@@ -5,7 +5,7 @@ import type { Placement } from '@/domain/media/placement';
 import type { Sql } from '@/ports/sql';
 import { firstRow, insertRows } from './rows';
 
-type Flag = 'isFavourite' | 'isKeeper' | 'isProtected';
+type Flag = 'isFavourite' | 'isKeeper' | 'isProtected' | 'wasKept';
 type FindingRow = Omit<MediaFinding, Flag> & Record<Flag, number>;
 
 interface CandidateRow {
@@ -56,6 +56,14 @@ export async function dropFindingsOf(sql: Sql, itemKeys: number[]): Promise<void
   );
 }
 
+export function markKeepersOf(sql: Sql, itemKeys: number[]): Promise<void> {
+  return sql.run(
+    `UPDATE mediaItem SET wasKept = 1
+     WHERE key IN (SELECT keeperKey FROM mediaFinding WHERE itemKey IN ${LIST})`,
+    [JSON.stringify(itemKeys)],
+  );
+}
+
 /** In the order in which they are shown. */
 export async function readFindingPage(
   sql: Sql,
@@ -65,7 +73,7 @@ export async function readFindingPage(
 ): Promise<MediaFinding[]> {
   const rows = await sql.all<FindingRow>(
     `SELECT id AS assetId, kind, groupKey, month, bytes, type, fileName, takenAt, widthPx, heightPx,
-       durationMs, isFavourite, keeperKey IS key AS isKeeper,
+       durationMs, isFavourite, wasKept, keeperKey IS key AS isKeeper,
        EXISTS (SELECT 1 FROM mediaFinding AS member WHERE member.keeperKey = key) AS isProtected
      FROM (SELECT position FROM mediaFinding WHERE kind = ? ORDER BY position LIMIT ? OFFSET ?)
      CROSS JOIN mediaFinding USING (position)
@@ -78,6 +86,7 @@ export async function readFindingPage(
     isFavourite: row.isFavourite === 1,
     isKeeper: row.isKeeper === 1,
     isProtected: row.isProtected === 1,
+    wasKept: row.wasKept === 1,
   }));
 }
 

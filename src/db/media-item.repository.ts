@@ -1,9 +1,9 @@
 import type { KeeperChoices, MeasuredItem, MediaItem, Staleness } from '@/domain/media/item';
 import type { Sql } from '@/ports/sql';
-import { dropFindingsOf } from './media-finding.repository';
+import { dropFindingsOf, markKeepersOf } from './media-finding.repository';
 import { insertRows } from './rows';
 
-type Flag = 'isFavourite' | 'isScreenCapture' | 'isCloudOnly' | 'hasSketch';
+type Flag = 'isFavourite' | 'isScreenCapture' | 'isCloudOnly' | 'hasSketch' | 'wasKept';
 type ItemRow = Omit<MediaItem, Flag> & Record<Flag, number>;
 
 /** Newest first, and items without a date last. */
@@ -23,6 +23,7 @@ export async function readItemPage(sql: Sql, offset: number, limit: number): Pro
     isScreenCapture: row.isScreenCapture === 1,
     isCloudOnly: row.isCloudOnly === 1,
     hasSketch: row.hasSketch === 1,
+    wasKept: row.wasKept === 1,
   }));
 }
 
@@ -73,6 +74,7 @@ export async function markStale(sql: Sql, ids: string[], staleness: Staleness): 
     [staleness, JSON.stringify(ids)],
   );
   const keys = rows.map((row) => row.key);
+  if (staleness === 'gone') await markKeepersOf(sql, keys);
   await dropFindingsOf(sql, keys);
 }
 

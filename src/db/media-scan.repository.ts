@@ -14,6 +14,11 @@ export async function saveScan(sql: Sql, scan: ScanRecord): Promise<void> {
   await insertRows(sql, 'mediaScan', [scan]);
 }
 
+/** From its first step on, a scan can dissolve groups that only its last step forms again. */
+export function markScanIncomplete(sql: Sql): Promise<void> {
+  return sql.run('UPDATE mediaScan SET isComplete = 0');
+}
+
 export async function readScan(sql: Sql): Promise<ScanRecord | null> {
   const row = await firstRow<Record<keyof ScanRecord, number>>(sql, 'SELECT * FROM mediaScan');
   return row && { ...row, isComplete: row.isComplete === 1, isLimited: row.isLimited === 1 };

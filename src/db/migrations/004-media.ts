@@ -16,6 +16,7 @@ CREATE TABLE mediaItem (
   digest TEXT,
   rankAmongSimilar INTEGER NOT NULL,
   rankAmongCopies INTEGER NOT NULL,
+  wasKept INTEGER NOT NULL,
   staleness TEXT
 ) STRICT;
 CREATE INDEX mediaItemByDate ON mediaItem (takenAt);

@@ -20,6 +20,8 @@ export interface MediaFinding {
   isKeeper: boolean;
   /** The keeper of a group of any kind. It cannot be deleted while that group lasts. */
   isProtected: boolean;
+  /** Others were deleted because this one stayed, so only a tap of its own can select it. */
+  wasKept: boolean;
 }
 
 export interface FindingGroup {

@@ -35,6 +35,8 @@ export type Staleness = 'gone' | 'changed';
 export interface KeeperChoices {
   rankAmongSimilar: number;
   rankAmongCopies: number;
+  /** Others were deleted because this one stayed. */
+  wasKept: boolean;
 }
 
 /** An item with all that scans have learnt about it. */

@@ -1,11 +1,11 @@
 import type { MediaFinding, Space } from './finding';
 
-type Selectable = Pick<MediaFinding, 'assetId' | 'isFavourite' | 'isProtected'>;
+type Selectable = Pick<MediaFinding, 'assetId' | 'isFavourite' | 'isProtected' | 'wasKept'>;
 type Sized = Pick<MediaFinding, 'assetId' | 'bytes'>;
 
 /** Whether "Select all" may take it. A favourite can still be picked by hand, a keeper cannot. */
 export function isFreeable(finding: Selectable): boolean {
-  return !finding.isProtected && !finding.isFavourite;
+  return !finding.isProtected && !finding.wasKept && !finding.isFavourite;
 }
 
 /** The ids that "Select all" takes from findings of one kind or of several. */

@@ -56,6 +56,34 @@ test('Select all and Delete remove the copies and keep the keeper', async () => 
   expect(leftIn(phone)).toEqual(['a']);
 });
 
+describe('when the copies are large photos too', () => {
+  function phoneWithLargeCopies() {
+    const phone = phoneWithCopies();
+    for (const photo of phone.ports.media.items.values()) photo.bytes = 20e6;
+    return phone;
+  }
+
+  test('Select all spares the keeper after its copies are gone', async () => {
+    await scan(phoneWithLargeCopies());
+    await tap(/Duplicate photos/);
+    await deleteAllCopies();
+    await tap('Done');
+    await tap('Go back');
+    await tap(/Large photos/);
+    await tap('Select all');
+    expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
+  });
+
+  test('Select all waits until the scan has found the groups', async () => {
+    const phone = await launchApp(phoneWithLargeCopies());
+    phone.faults['Photo decoding'] = 'hangs';
+    await openTab('Storage');
+    await tap('Scan');
+    await tap(/Large photos/);
+    expect(screen.getByRole('button', { name: 'Select all' })).toBeDisabled();
+  });
+});
+
 test('the user can choose another keeper', async () => {
   const phone = await scan();
   await tap(/Duplicate photos/);

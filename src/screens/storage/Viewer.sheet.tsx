@@ -14,6 +14,7 @@ import { useFormat } from '@/state/hooks';
 import { useChangeKeeperMutation } from '@/state/storage.api';
 import type { Selecting } from './components/FindingCell';
 import { Thumbnail } from './components/Thumbnail';
+import { useAreKeepersKnown } from './use-are-keepers-known';
 
 const LARGE_PX = 1400;
 
@@ -28,6 +29,7 @@ export function ViewerSheet({ findings, assetId, onShow, isSelected, onToggle }:
   const format = useFormat();
   const { height } = useWindowDimensions();
   const [changeKeeper] = useChangeKeeperMutation();
+  const areKeepersKnown = useAreKeepersKnown();
   const index = findings.findIndex((other) => other.assetId === assetId);
   const finding = findings[index];
   if (!finding) return null;
@@ -61,7 +63,9 @@ export function ViewerSheet({ findings, assetId, onShow, isSelected, onToggle }:
         </Remark>
       )}
       <ActionRow>
-        {kind && !finding.isKeeper && <Action isInRow label="Make keeper" onPress={makeKeeper} />}
+        {kind && !finding.isKeeper && (
+          <Action isInRow label="Make keeper" isDisabled={!areKeepersKnown} onPress={makeKeeper} />
+        )}
         {!finding.isProtected && (
           <Action
             isInRow

@@ -106,6 +106,7 @@ async function savePage(sql: Sql, items: MeasuredItem[], cache: Cache): Promise<
         ...item,
         rankAmongSimilar: cached?.rankAmongSimilar ?? 0,
         rankAmongCopies: cached?.rankAmongCopies ?? 0,
+        wasKept: cached?.wasKept ?? false,
       });
     } else if (cached.isFavourite !== item.isFavourite) {
       await saveFavourite(sql, item.id, item.isFavourite);

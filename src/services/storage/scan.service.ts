@@ -1,4 +1,4 @@
-import { saveScan } from '@/db/media-scan.repository';
+import { markScanIncomplete, saveScan } from '@/db/media-scan.repository';
 import type { ScanRecord } from '@/domain/media/finding';
 import type { MediaItem } from '@/domain/media/item';
 import type { Group } from '@/domain/media/keeper';
@@ -49,6 +49,7 @@ async function obtainAccess(media: MediaLibrary): Promise<MediaAccess> {
 
 async function runScan(scan: ScanContext, isLimited: boolean): Promise<void> {
   scan.report('listing', 0, null);
+  await scan.db.write(markScanIncomplete);
   await syncItems(scan);
   await readFiles(scan, { isComplete: false, isLimited });
 

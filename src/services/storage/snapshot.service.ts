@@ -22,7 +22,7 @@ export async function loadStorage(context: Context) {
   const now = await measure(context);
   if (!now) return null;
   const since = localDay(context.clock.now() - TREND_DAYS * DAY_MS);
-  const saved = await context.db.read((sql) => snapshotsSince(sql, since, now.totalBytes));
+  const saved = await context.db.read((sql) => snapshotsSince(sql, since));
   return { now, trend: [...saved.filter(({ date }) => date < now.date), now] };
 }
 

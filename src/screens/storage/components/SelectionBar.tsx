@@ -10,6 +10,7 @@ import { dotted } from '@/domain/text';
 import { useFormat, useServices } from '@/state/hooks';
 import { useDeleteFindingsMutation } from '@/state/storage.api';
 import { DeletedSheet, WHAT_DELETING_DOES } from '../Deleted.sheet';
+import { useAreKeepersKnown } from '../use-are-keepers-known';
 
 interface SelectionBarProps {
   selected: MediaFinding[];
@@ -21,6 +22,10 @@ export function SelectionBar({ selected, onSelectAll, onClear }: SelectionBarPro
   const { deletesPermanently } = useServices().media;
   const format = useFormat();
   const [deleteFindings, { data: outcome, isLoading, reset }] = useDeleteFindingsMutation();
+  const areKeepersKnown = useAreKeepersKnown();
+  const hint = areKeepersKnown
+    ? 'Select all leaves out keepers and favourites.'
+    : 'Select all waits for the scan to finish, so that it spares every keeper.';
   const [isWarning, setIsWarning] = useState(false);
   const { count, bytes } = spaceOf(selected);
   const deleteSelected = () => deleteFindings(selected.map((finding) => finding.assetId));
@@ -33,15 +38,13 @@ export function SelectionBar({ selected, onSelectAll, onClear }: SelectionBarPro
           : 'Nothing selected'}
       </Body>
       <Caption maxFontSizeMultiplier={1.2} className="-mt-2 text-xs">
-        {count > 0
-          ? WHAT_DELETING_DOES[deletesPermanently ? 'permanent' : 'recoverable']
-          : 'Select all leaves out keepers and favourites.'}
+        {count > 0 ? WHAT_DELETING_DOES[deletesPermanently ? 'permanent' : 'recoverable'] : hint}
       </Caption>
       <ActionRow>
         {count > 0 ? (
           <Action isInRow label="Clear" onPress={onClear} />
         ) : (
-          <Action isInRow label="Select all" onPress={onSelectAll} />
+          <Action isInRow label="Select all" isDisabled={!areKeepersKnown} onPress={onSelectAll} />
         )}
         <Action
           isInRow
