@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { insertSample, insertSession } from '@/db/charging.repository';
 import { curveOf, SAMPLE_EVERY_MS } from '@/domain/charging/plateaus';
-import { closed, newSession } from '@/domain/charging/session';
+import { endingOf, newSession } from '@/domain/charging/session';
 import { MINUTE_MS } from '@/domain/time';
 import type { Sql } from '@/ports/sql';
 
@@ -33,6 +33,6 @@ export async function storeCharge(
     voltageMv: 3850,
   };
 
-  await insertSession(sql, closed(session, curveOf(samples)));
+  await insertSession(sql, { ...session, ...endingOf(session, curveOf(samples)) });
   for (const sample of samples) await insertSample(sql, session.id, sample);
 }

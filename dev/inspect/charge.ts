@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { curveOf, SAMPLE_EVERY_MS, type ChargeSample } from '@/domain/charging/plateaus';
 import { chargeResult, closingState } from '@/domain/charging/session';
 import { bandAround } from '@/domain/charging/speed';
+import { pickLoosely } from '@/domain/import/json';
 import { roundTo } from '@/domain/numbers';
 import { SECOND_MS } from '@/domain/time';
 
@@ -15,7 +16,7 @@ const traceRow = z.object({
   seconds: z.number(),
   levelPct: z.number(),
   plugged: z.number(),
-  fullChargeCapacityMah: z.number().nullable(),
+  fullChargeCapacityMah: z.int().nullable(),
 });
 type TraceRow = z.infer<typeof traceRow>;
 
@@ -23,7 +24,7 @@ type TraceRow = z.infer<typeof traceRow>;
 export async function inspectCharges(path: string, stepPct: number) {
   const options = { header: true, dynamicTyping: true, skipEmptyLines: 'greedy' } as const;
   const rows = Papa.parse(await readFile(path, 'utf8'), options).data.map((row, index) => {
-    const { data, error } = traceRow.safeParse(row);
+    const { data, error } = traceRow.safeParse(pickLoosely(row, traceRow.keyof().options));
     if (error) throw new Error(`Row ${index + 2} cannot be read.\n${z.prettifyError(error)}`);
     return data;
   });

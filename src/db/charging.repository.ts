@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import type { ChargeSample } from '@/domain/charging/plateaus';
-import type { ChargeSession } from '@/domain/charging/session';
+import type { ChargeSession, Ending } from '@/domain/charging/session';
 import { ROUGH_ABOVE } from '@/domain/charging/speed';
 import type { Sql } from '@/ports/sql';
 import { firstRow, insertRows, updateRow } from './rows';
@@ -9,8 +9,8 @@ export function insertSession(sql: Sql, session: ChargeSession): Promise<void> {
   return insertRows(sql, 'chargeSession', [session]);
 }
 
-export function updateSession(sql: Sql, { id, ...changes }: ChargeSession): Promise<void> {
-  return updateRow(sql, 'chargeSession', id, changes);
+export function endSession(sql: Sql, id: string, ending: Ending): Promise<void> {
+  return updateRow(sql, 'chargeSession', id, ending);
 }
 
 export function nameCharger(sql: Sql, id: string, chargerName: string | null): Promise<void> {
@@ -36,11 +36,11 @@ export function pastSessions(sql: Sql, limit: number, offset: number): Promise<C
   );
 }
 
-/** The fastest finished session. A rough estimate never becomes the peak. */
+/** This phone's fastest finished session. A rough estimate never becomes the peak. */
 export function peakSession(sql: Sql): Promise<ChargeSession | null> {
   return firstRow(
     sql,
-    `SELECT * FROM chargeSession WHERE state = 'finished' AND uncertainty <= ?
+    `SELECT * FROM chargeSession WHERE state = 'finished' AND isOfThisPhone AND uncertainty <= ?
      ORDER BY avgPctPerMin DESC LIMIT 1`,
     [ROUGH_ABOVE],
   );

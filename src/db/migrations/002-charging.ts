@@ -4,6 +4,7 @@ CREATE TABLE chargeSession (
   startedAt INTEGER NOT NULL,
   endedAt INTEGER,
   state TEXT NOT NULL,
+  isOfThisPhone INTEGER NOT NULL DEFAULT 1,
   chargerName TEXT,
   referenceRecordId TEXT REFERENCES batteryRecord ON DELETE SET NULL,
   capacityMah INTEGER,

@@ -1,3 +1,4 @@
+import { min } from 'd3-array';
 import { MINUTE_MS } from '@/domain/time';
 import { SAMPLE_EVERY_MS, type Period, type Plateau } from './plateaus';
 
@@ -39,12 +40,22 @@ export function sortLegs(plateaus: Plateau[]): SortedLegs {
   const settling = legs.slice(0, settlingCount(plateaus, stepPct));
   const settled = legs.slice(settling.length);
 
+  // A charger that is slow throughout sets its own limit.
+  const quickestMs = min(settled.filter(isWhole), durationMs) ?? 0;
+  const longestMs = Math.max(SLOWEST_MS_PER_PCT * stepPct, SUDDEN_SLOWDOWN * quickestMs);
+
   const sorted: SortedLegs = { stepPct, charging: [], holds: [], settling };
+  let highestPct = -1;
   settled.forEach((leg, index) => {
-    const neighbour = [settled[index - 1], settled[index + 1]].find(
-      (near) => near && isWhole(near),
-    );
-    sorted[isHold(leg, neighbour, stepPct) ? 'holds' : 'charging'].push(leg);
+    // A resting phone dips and tops up again. Only a new high is charging.
+    const isDip = leg.risePct < 0 || leg.levelPct + leg.risePct <= highestPct;
+    const isHold =
+      isDip ||
+      leg.levelPct === 100 ||
+      durationMs(leg) > longestMs ||
+      isSuddenlySlow(leg, [settled[index - 1], settled[index + 1]]);
+    sorted[isHold ? 'holds' : 'charging'].push(leg);
+    highestPct = Math.max(highestPct, leg.levelPct);
   });
   return sorted;
 }
@@ -56,8 +67,8 @@ function toLeg({ levelPct, from, to, afterGap }: Plateau, index: number, all: Pl
   return { ...leg, to: next.from, risePct: next.levelPct - levelPct, endsAtChange: true };
 }
 
-function isHold(leg: Leg, neighbour: Leg | undefined, stepPct: number): boolean {
-  if (leg.levelPct === 100 || durationMs(leg) > SLOWEST_MS_PER_PCT * stepPct) return true;
+function isSuddenlySlow(leg: Leg, neighbours: (Leg | undefined)[]): boolean {
+  const neighbour = neighbours.find((near) => near && isWhole(near));
   if (!neighbour) return false;
   const factor = isWhole(leg) ? SUDDEN_SLOWDOWN : OVERDUE;
   return durationMs(leg) > factor * durationMs(neighbour) + SAMPLE_EVERY_MS;

@@ -62,6 +62,11 @@ export function extendCurve(curve: Curve, sample: ChargeSample): Curve {
   };
 }
 
+/** A level that fell while the app was away means that this is another stay on a charger. */
+export function wasUnpluggedMeanwhile({ plateaus }: Curve, sample: ChargeSample): boolean {
+  return sample.afterBackground && sample.levelPct < (plateaus.at(-1)?.levelPct ?? 0);
+}
+
 export function curveOf(samples: ChargeSample[]): Curve {
   return samples.reduce(extendCurve, EMPTY_CURVE);
 }

@@ -62,7 +62,7 @@ export function chargeResult(
   { capacityMah, voltageMv }: Pick<ChargeReference, 'capacityMah' | 'voltageMv'>,
 ): ChargeResult {
   const speed = chargeSpeed(curve);
-  const currentMa = speed && capacityMah && ((speed.pctPerMin * 60) / 100) * capacityMah;
+  const currentMa = speed && capacityMah ? ((speed.pctPerMin * 60) / 100) * capacityMah : null;
   const { sumMa, count } = curve.measured;
   return {
     startLevelPct: curve.plateaus[0]?.levelPct ?? null,
@@ -70,7 +70,7 @@ export function chargeResult(
     avgPctPerMin: speed?.pctPerMin ?? null,
     uncertainty: speed?.uncertainty ?? null,
     estCurrentMa: currentMa,
-    estPowerW: currentMa && voltageMv && (currentMa * voltageMv) / 1e6,
+    estPowerW: currentMa && voltageMv ? (currentMa * voltageMv) / 1e6 : null,
     measuredCurrentMa: count > 0 ? sumMa / count : null,
   };
 }
@@ -79,10 +79,11 @@ export function closingState(curve: Curve): 'finished' | 'aborted' {
   return meetsMinimums(curve) ? 'finished' : 'aborted';
 }
 
+export type Ending = ChargeResult & Pick<ChargeSession, 'state' | 'endedAt'>;
+
 /** A session ends at its last plugged sample, however it came to an end. */
-export function closed(session: ChargeSession, curve: Curve): ChargeSession {
+export function endingOf(session: ChargeSession, curve: Curve): Ending {
   return {
-    ...session,
     ...chargeResult(curve, session),
     state: closingState(curve),
     endedAt: curve.plateaus.at(-1)?.to ?? session.startedAt,

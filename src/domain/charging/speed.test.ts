@@ -24,6 +24,7 @@ test.each([
   ['a night at 80%', { 0: 50, 30: 80, 480: 80 }],
   ['a short rest at the end', { 0: 70, 10: 80, 13: 80 }],
   ['a pause in the middle', { 0: 60, 20: 80, 60: 80, 70: 90 }],
+  ['topping up at 100%', { 0: 60, 40: 100, 60: 100, 61: 99, 70: 100, 90: 100, 91: 99, 99: 100 }],
   ['hours at 100%', { 0: 80, 20: 100, 200: 100 }],
   ['the gauge’s jump at plug-in', { 0: 11, 1.5: 20, 11.5: 30 }],
 ])('%s is left out', (_case, marks) => {
@@ -34,8 +35,12 @@ test('a long time unseen is left out, whatever happened in it', () => {
   expect(pctPerMin({ 0: 30, 10: 40, 70: 45, 80: 55 }, { unseen: [10, 70] })).toBe(1);
 });
 
-test('a charger that is slow throughout is not taken for a hold', () => {
-  expect(pctPerMin({ 0: 20, 100: 35 }, { stepPct: 5 })).toBeCloseTo(0.15);
+test.each([1, 5])('in %d%% steps, a charger that is slow throughout is no hold', (stepPct) => {
+  expect(pctPerMin({ 0: 40, 400: 60 }, { stepPct })).toBe(0.05);
+});
+
+test('in 5% steps, a dip during a hold adds no charge', () => {
+  expect(pctPerMin({ 0: 60, 40: 80, 90: 80, 91: 79, 92: 80, 150: 80 }, { stepPct: 5 })).toBe(0.5);
 });
 
 test('in 5% steps, the time runs from one change of level to another', () => {

@@ -74,6 +74,36 @@ test.each([HOUR_MS, -HOUR_MS])(
   },
 );
 
+test('a lower level after the background ends it, though the phone is plugged in again', async () => {
+  const { system, battery, stop } = start(await createServices());
+  await minutes(30);
+  system.setInFront(false);
+  await minutes(480);
+  battery.set({ levelPct: 20 });
+  system.setInFront(true);
+  expect(await stop()).toMatchObject({ state: 'finished', endLevelPct: 70, avgPctPerMin: 1 });
+});
+
+test('a short sleep that stops the steady clock still counts as time', async () => {
+  const { system, battery, clock, stop } = start(await createServices());
+  await minutes(5);
+  system.setInFront(false);
+  clock.setBy(MINUTE_MS);
+  battery.set({ levelPct: 46 });
+  system.setInFront(true);
+  await minutes(4);
+  expect((await stop()).avgPctPerMin).toBe(1);
+});
+
+test('it closes even if its record was deleted meanwhile', async () => {
+  const phone = await createServices();
+  await phone.importFile(plainFile());
+  const { stop } = start(phone);
+  await minutes(10);
+  await removeRecord(phone.context, (await phone.rows('batteryRecord'))[0].id);
+  expect(await stop()).toMatchObject({ state: 'finished', estCurrentMa: 1620 });
+});
+
 test('an unknown level is skipped, and does not end the session', async () => {
   const { battery, stop } = start(await createServices());
   await minutes(4);

@@ -1,13 +1,18 @@
 import {
+  endSession,
   insertSample,
   insertSession,
   runningSessions,
   samplesOf,
-  updateSession,
 } from '@/db/charging.repository';
 import { latestOfThisPhone } from '@/db/records.repository';
-import { curveOf, EMPTY_CURVE, extendCurve } from '@/domain/charging/plateaus';
-import { chargeResult, closed, newSession, type Charge } from '@/domain/charging/session';
+import {
+  curveOf,
+  EMPTY_CURVE,
+  extendCurve,
+  wasUnpluggedMeanwhile,
+} from '@/domain/charging/plateaus';
+import { chargeResult, endingOf, newSession, type Charge } from '@/domain/charging/session';
 import { readPower } from '../battery/power.service';
 import type { Needs } from '../context';
 import { takeSamples } from './sampler';
@@ -33,13 +38,14 @@ export async function runSession(
   let curve = EMPTY_CURVE;
   try {
     for await (const sample of takeSamples(context, session.startedAt, stop)) {
+      if (wasUnpluggedMeanwhile(curve, sample)) break;
       await db.write((sql) => insertSample(sql, session.id, sample));
       curve = extendCurve(curve, sample);
       onSample({ session: { ...session, ...chargeResult(curve, session) }, curve });
     }
   } finally {
     letScreenLock();
-    await db.write((sql) => updateSession(sql, closed(session, curve)));
+    await db.write((sql) => endSession(sql, session.id, endingOf(session, curve)));
   }
   return 'ended';
 }
@@ -48,7 +54,8 @@ export async function runSession(
 export function closeInterrupted({ db }: Needs<'db'>): Promise<void> {
   return db.write(async (sql) => {
     for (const session of await runningSessions(sql)) {
-      await updateSession(sql, closed(session, curveOf(await samplesOf(sql, session.id))));
+      const curve = curveOf(await samplesOf(sql, session.id));
+      await endSession(sql, session.id, endingOf(session, curve));
     }
   });
 }

@@ -1,6 +1,6 @@
 import { chargingCurrentMa } from '@/domain/battery/gauge';
 import { SAMPLE_EVERY_MS, type ChargeSample } from '@/domain/charging/plateaus';
-import { MINUTE_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time';
 import type { Clock } from '@/ports/clock';
 import { readPower, readRawGauge } from '../battery/power.service';
 import type { Needs } from '../context';
@@ -8,7 +8,7 @@ import type { Needs } from '../context';
 type Context = Needs<'battery' | 'clock' | 'system'>;
 
 // The date running ahead of the steady clock by more than this means that the phone slept.
-const SLEEP_MS = 2 * MINUTE_MS;
+const SLEEP_MS = 3 * SECOND_MS;
 
 /** Samples every 30 s while the app is in front, until the phone is unplugged or `stop` fires. */
 export async function* takeSamples(
@@ -32,21 +32,18 @@ export async function* takeSamples(
 
   try {
     for (;;) {
-      if (system.isInFront()) {
-        const { levelPct, state } = await readPower(context);
-        const at = timeline(afterBackground);
-        // An unknown state is not an unplug.
-        const plugged = state !== 'unplugged';
-        if (levelPct !== null) {
-          const gauge = state === 'charging' ? await readRawGauge(context) : null;
-          const measuredCurrentMa = gauge && chargingCurrentMa(gauge);
-          const sample = { at, levelPct, plugged, afterBackground, measuredCurrentMa };
-          afterBackground = !system.isInFront();
-          yield sample;
-        }
-        if (!plugged) return;
+      const { levelPct, state } = await readPower(context);
+      const at = timeline(afterBackground);
+      // An unknown state is not an unplug.
+      const plugged = state !== 'unplugged';
+      if (levelPct !== null && system.isInFront()) {
+        const gauge = state === 'charging' ? await readRawGauge(context) : null;
+        const measuredCurrentMa = gauge && chargingCurrentMa(gauge);
+        const sample = { at, levelPct, plugged, afterBackground, measuredCurrentMa };
+        afterBackground = !system.isInFront();
+        yield sample;
       }
-      if (stop.aborted) return;
+      if (!plugged || stop.aborted) return;
       await alarm.sleep(SAMPLE_EVERY_MS);
     }
   } finally {
