@@ -1,3 +1,4 @@
+import { CYCLE_NOISE } from '@/domain/battery/continuity';
 import type { Device } from '@/domain/battery/device';
 import type { Sql } from '@/ports/sql';
 import { insertRows } from './rows';
@@ -51,7 +52,8 @@ export async function refreshDevices(sql: Sql): Promise<void> {
          SELECT measuredAt, cycleCount,
                 lag(cycleCount) OVER (ORDER BY measuredAt, importedAt) AS cyclesBefore
          FROM batteryRecord WHERE deviceId = device.id AND cycleCount IS NOT NULL
-       ) WHERE cycleCount < cyclesBefore
+       ) WHERE cycleCount < cyclesBefore - ?
      )`,
+    [CYCLE_NOISE],
   );
 }

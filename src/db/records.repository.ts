@@ -108,8 +108,8 @@ export function correctDesignCapacity(sql: Sql, deviceId: string, mah: number): 
        designSource = 'typed',
        fullChargeCapacityMah = CASE capacityMethod
          WHEN 'derived' THEN round(? * systemHealthPct / 100) ELSE fullChargeCapacityMah END
-     WHERE deviceId = ? AND designSource != 'file'`,
-    [mah, mah, deviceId],
+     WHERE deviceId = ? AND designSource != 'file' AND designCapacityMah != ?`,
+    [mah, mah, deviceId, mah],
   );
 }
 

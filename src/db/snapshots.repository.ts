@@ -8,15 +8,9 @@ export async function saveSnapshot(sql: Sql, snapshot: StorageSnapshot): Promise
   await insertRows(sql, 'storageSnapshot', [snapshot]);
 }
 
-/** Oldest first. Those restored from a phone with another size of storage are left out. */
-export function snapshotsSince(
-  sql: Sql,
-  date: string,
-  totalBytes: number,
-): Promise<StorageSnapshot[]> {
-  return sql.all(
-    'SELECT * FROM storageSnapshot WHERE date >= ? AND totalBytes BETWEEN ? AND ? ORDER BY date',
-    // A system update can resize the data partition a little.
-    [date, 0.9 * totalBytes, 1.1 * totalBytes],
-  );
+/** Oldest first. Those restored from another phone are left out. */
+export function snapshotsSince(sql: Sql, date: string): Promise<StorageSnapshot[]> {
+  return sql.all('SELECT * FROM storageSnapshot WHERE date >= ? AND isOfThisPhone ORDER BY date', [
+    date,
+  ]);
 }

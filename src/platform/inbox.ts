@@ -32,11 +32,20 @@ async function deliverWaiting(listener: Listener): Promise<void> {
   else if (url) deliver(url, listener);
 }
 
-/** Also deletes the copies that an earlier run left in the iOS inbox when it was force-quit. */
+/** iOS copies a shared file to Documents/Inbox, and a picked one to tmp/<bundle id>-Inbox. */
+function iosCopies() {
+  const parents = [Paths.document, new Directory(Paths.document.parentDirectory, 'tmp')];
+  return parents
+    .flatMap((parent) => (parent.exists ? parent.list() : []))
+    .flatMap((entry) =>
+      entry instanceof Directory && entry.name.endsWith('Inbox') ? entry.list() : [],
+    );
+}
+
+/** Also deletes the copies that an earlier run left when it was force-quit. */
 async function readLaunchUrl() {
   isLaunchUrlRead = true;
-  const folder = new Directory(Paths.document, 'Inbox');
-  const copies = folder.exists ? folder.list() : [];
+  const copies = Platform.OS === 'ios' ? iosCopies() : [];
   const url = await Linking.getInitialURL();
   if (!url) await Promise.allSettled(copies.map(async (copy) => copy.delete()));
   return url;

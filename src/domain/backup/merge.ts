@@ -32,28 +32,29 @@ export function missingRows(here: Tables, backup: Tables, isSamePhone: boolean):
     ...row,
     referenceRecordId: row.referenceRecordId && recordIdHere(row.referenceRecordId),
   }));
-  const testSession = backup.testSession.map((row) => ({
-    ...row,
-    isOfThisPhone: isSamePhone ? row.isOfThisPhone : 0,
-  }));
+  const asOwnedHere = <Row extends { isOfThisPhone: number }>(rows: Row[]): Row[] =>
+    isSamePhone ? rows : rows.map((row) => ({ ...row, isOfThisPhone: 0 }));
+  const unseenUsage = notIn(here.usageSample, usageSample, 'id');
 
   return {
     device: notIn(here.device, device, 'id'),
     batteryRecord: notIn(here.batteryRecord, batteryRecord, 'id'),
-    usageSample: notIn(here.usageSample, usageSample, 'recordId', 'scenario', 'startAt'),
-    chargeSession: notIn(here.chargeSession, chargeSession, 'id'),
+    usageSample: notIn(here.usageSample, unseenUsage, 'recordId', 'scenario', 'startAt'),
+    chargeSession: notIn(here.chargeSession, asOwnedHere(chargeSession), 'id'),
     chargeSample: notIn(here.chargeSample, backup.chargeSample, 'id'),
-    testSession: notIn(here.testSession, testSession, 'id'),
+    testSession: notIn(here.testSession, asOwnedHere(backup.testSession), 'id'),
     testItemResult: notIn(here.testItemResult, backup.testItemResult, 'sessionId', 'item'),
-    storageSnapshot: notIn(here.storageSnapshot, backup.storageSnapshot, 'date'),
+    storageSnapshot: notIn(here.storageSnapshot, asOwnedHere(backup.storageSnapshot), 'date'),
     deviceConfig: notIn(here.deviceConfig, backup.deviceConfig, 'entries'),
   };
 }
 
+/** One row for each key that is not here yet. */
 function notIn<Row>(here: Row[], incoming: Row[], ...columns: (keyof Row)[]): Row[] {
   const keyOf = (row: Row) => columns.map((column) => row[column]).join(' ');
-  const keysHere = new Set(here.map(keyOf));
-  return incoming.filter((row) => !keysHere.has(keyOf(row)));
+  const byKey = new Map(incoming.map((row) => [keyOf(row), row]));
+  for (const row of here) byKey.delete(keyOf(row));
+  return [...byKey.values()];
 }
 
 /** The same file imported on two phones has two ids. Its figures show that it is one reading. */

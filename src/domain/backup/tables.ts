@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { FIGURE_LIMITS, type FigureName } from '@/domain/battery/figures';
-import { capacitiesAgree } from '@/domain/battery/health';
 import { CAPACITY_METHODS, DESIGN_SOURCES, RECORD_SOURCES } from '@/domain/battery/record';
 import { SESSION_STATES } from '@/domain/charging/session';
 import { allowedEntries } from '@/domain/config/config';
@@ -31,28 +30,26 @@ export const ROW_SCHEMAS = {
     ratedCycles: z.int().positive().nullable(),
     batteryReplacedAt: instant.nullable(),
   }),
-  batteryRecord: z
-    .object({
-      id,
-      deviceId: id,
-      importedAt: instant,
-      measuredAt: instant,
-      source: z.enum(RECORD_SOURCES),
-      sourceFileName: z.string(),
-      signature: z.string().nullable(),
-      designCapacityMah: capacity,
-      designSource: z.enum(DESIGN_SOURCES),
-      fullChargeCapacityMah: capacity,
-      capacityMethod: z.enum(CAPACITY_METHODS),
-      cycleCount: figure('cycleCount').int().nullable(),
-      systemHealthPct: figure('systemHealthPct').nullable(),
-      voltageMv: voltage,
-      voltageMinMv: voltage,
-      voltageMaxMv: voltage,
-      temperatureC: figure('temperatureC').nullable(),
-      operatingHours: figure('operatingHours').nullable(),
-    })
-    .refine(capacitiesAgree),
+  batteryRecord: z.object({
+    id,
+    deviceId: id,
+    importedAt: instant,
+    measuredAt: instant,
+    source: z.enum(RECORD_SOURCES),
+    sourceFileName: z.string(),
+    signature: z.string().nullable(),
+    designCapacityMah: capacity,
+    designSource: z.enum(DESIGN_SOURCES),
+    fullChargeCapacityMah: capacity,
+    capacityMethod: z.enum(CAPACITY_METHODS),
+    cycleCount: figure('cycleCount').int().nullable(),
+    systemHealthPct: figure('systemHealthPct').nullable(),
+    voltageMv: voltage,
+    voltageMinMv: voltage,
+    voltageMaxMv: voltage,
+    temperatureC: figure('temperatureC').nullable(),
+    operatingHours: figure('operatingHours').nullable(),
+  }),
   usageSample: z
     .object({
       id,
@@ -70,6 +67,7 @@ export const ROW_SCHEMAS = {
     startedAt: instant,
     endedAt: instant.nullable(),
     state: z.enum(SESSION_STATES),
+    isOfThisPhone: flag,
     chargerName: z.string().nullable(),
     referenceRecordId: id.nullable(),
     capacityMah: capacity.nullable(),
@@ -110,6 +108,7 @@ export const ROW_SCHEMAS = {
   storageSnapshot: z.object({
     id,
     date: z.iso.date(),
+    isOfThisPhone: flag,
     totalBytes: amount.int(),
     freeBytes: amount.int(),
     photosBytes: amount.int().nullable(),

@@ -14,24 +14,30 @@ export interface CycleFall {
   later: DatedFigures;
 }
 
+/** Sources can disagree by this many cycles within a day, so a smaller fall is no new battery. */
+export const CYCLE_NOISE = 3;
+
 // Each allowance is a fixed part for gauge noise, and a part for every day between the readings.
-const CYCLES = { fixed: 3, perDay: 4 };
+const CYCLES = { fixed: CYCLE_NOISE, perDay: 3 };
 const CAPACITY_SHARE = { fixed: 0.05, perDay: 0.001 };
 const OPERATING_HOURS = { fixed: 48, perDay: 24 };
+// Over a longer time, any battery of the same model could pass for this one.
+const MOST_DAYS_OF_WEAR = 14;
 
 /** The fall in cycles that saving this reading would add to the device's history. */
 export function newCycleFall(
   reading: DatedFigures,
   { before, after }: Neighbours,
 ): CycleFall | null {
-  const falls = [fall(before, reading), fall(reading, after)].filter((found) => found !== null);
-  const knownFalls = fall(before, after) ? 1 : 0;
-  return falls[knownFalls] ?? null;
+  const [fallInto, fallOutOf] = [fall(before, reading), fall(reading, after)];
+  // Across a known replacement one fall is expected, on whichever side.
+  if (fall(before, after)) return fallInto && fallOutOf;
+  return fallInto ?? fallOutOf;
 }
 
 function fall(earlier: DatedFigures | null, later: DatedFigures | null): CycleFall | null {
   if (!earlier || !later || earlier.cycleCount === null || later.cycleCount === null) return null;
-  return later.cycleCount < earlier.cycleCount ? { earlier, later } : null;
+  return later.cycleCount < earlier.cycleCount - CYCLE_NOISE ? { earlier, later } : null;
 }
 
 /** Whether the same battery could have given this reading and one of its neighbours. */
@@ -43,7 +49,8 @@ export function carriesOn(reading: DatedFigures, { before, after }: Neighbours):
 
 function couldFollow(earlier: DatedFigures, later: DatedFigures): boolean {
   const days = (later.measuredAt - earlier.measuredAt) / DAY_MS;
-  const allowed = ({ fixed, perDay }: typeof CYCLES) => fixed + perDay * days;
+  const allowed = ({ fixed, perDay }: typeof CYCLES, mostDays = MOST_DAYS_OF_WEAR) =>
+    fixed + perDay * Math.min(days, mostDays);
   const rise = (name: keyof BatteryFigures) => {
     const [from, to] = [earlier[name], later[name]];
     return from === null || to === null ? 0 : to - from;
@@ -51,10 +58,10 @@ function couldFollow(earlier: DatedFigures, later: DatedFigures): boolean {
 
   const capacityShare = rise('fullChargeCapacityMah') / (earlier.fullChargeCapacityMah ?? 1);
   return (
-    rise('cycleCount') >= 0 &&
+    rise('cycleCount') >= -CYCLE_NOISE &&
     rise('cycleCount') <= allowed(CYCLES) &&
     rise('operatingHours') >= 0 &&
-    rise('operatingHours') <= allowed(OPERATING_HOURS) &&
+    rise('operatingHours') <= allowed(OPERATING_HOURS, Infinity) &&
     capacityShare <= CAPACITY_SHARE.fixed &&
     capacityShare >= -allowed(CAPACITY_SHARE)
   );

@@ -23,6 +23,8 @@ interface Subject {
 
 // A device is offered only if its health would come out in this range.
 const LIKELY_HEALTH = { lowest: 0.4, highest: 1.12 };
+// Replacement batteries and rounded specifications stay this near to the table.
+const SAME_SIZE_WITHIN = 0.15;
 
 /** The answers to offer for "Whose battery is this?". */
 export function deviceChoices(
@@ -53,14 +55,21 @@ export function deviceChoices(
   };
 }
 
-/** This phone as a new device. The model table, where it is sure, serves its later logs. */
+/** False only where the model table says that this phone's battery is of quite another size. */
+export function suitsPhone(phone: Phone, designCapacityMah: number): boolean {
+  const [model] = modelsWithId(phone.modelId);
+  return !model || Math.abs(designCapacityMah / model.designCapacityMah - 1) <= SAME_SIZE_WITHIN;
+}
+
+/** This phone as a new device. For its later logs, the model table outranks a file but not the user. */
 export function newThisPhone(
   phone: Phone,
   designCapacityMah: number,
   designSource: DesignSource,
 ): DeviceChoice {
   const [model, variant] = modelsWithId(phone.modelId);
-  if (model && !variant) return { ...fromModel(model), isThisPhone: true };
+  if (model && !variant && designSource !== 'typed')
+    return { ...fromModel(model), isThisPhone: true };
   return {
     id: null,
     name: phone.modelName ?? 'This phone',

@@ -2,6 +2,7 @@ import type { DeviceHint } from '@/domain/battery/device';
 import type { BatteryFigures } from '@/domain/battery/figures';
 import type { CapacityMethod, DesignSource, Reading, RecordSource } from '@/domain/battery/record';
 import type { UsageSpan } from '@/domain/drain/usage';
+import { DAY_MS } from '@/domain/time';
 
 /** Everything that the app keeps from one log, bundle or reading. */
 export interface Findings {
@@ -46,6 +47,11 @@ export type DatedFindings = Findings & { figures: { measuredAt: number } };
 export function withDate(found: Findings, importedAt: number): DatedFindings {
   const measuredAt = found.figures.measuredAt ?? importedAt;
   return { ...found, figures: { ...found.figures, measuredAt } };
+}
+
+/** A mistyped year in a hand-made file would stay the latest record for good. */
+export function isMisdated({ source, figures }: DatedFindings, now: number): boolean {
+  return source === 'plainFile' && figures.measuredAt > now + DAY_MS;
 }
 
 export function signatureOf({ device, figures }: Findings): string {

@@ -77,6 +77,17 @@ test('a typed reading becomes a record', async () => {
   expect(await screen.findByRole('img', { name: /^Battery health 101\.5%/ })).toBeOnTheScreen();
 });
 
+test('a mistyped design capacity can be corrected, and health follows', async () => {
+  await typeReading('3050');
+  await type('Design capacity (mAh)', '3949');
+  await tap('Save');
+  await tap('Devices');
+  await tap('Edit name or design capacity');
+  await type('Design capacity (mAh)', '3349');
+  await tap('Save');
+  expect(await screen.findByRole('img', { name: /^Battery health 91\.1%/ })).toBeOnTheScreen();
+});
+
 test('a mistyped figure gets its error in the form', async () => {
   await typeReading('lots');
   await tap('Save');

@@ -18,7 +18,7 @@ export function editDevice({ db }: Needs<'db'>, { device, changes }: DeviceEdit)
   const designSource = isCorrected ? 'typed' : device.designSource;
   return db.write(async (sql) => {
     await updateDevice(sql, { ...device, ...changes, designSource });
-    if (isCorrected) await correctDesignCapacity(sql, device.id, changes.designCapacityMah);
+    await correctDesignCapacity(sql, device.id, changes.designCapacityMah);
   });
 }
 

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { analyticsHistory } from '@dev/generate/analytics-log';
 import { BACKUP, everyRow, usedPhone } from '@test/fixture';
-import { createServices, plainFile, TODAY } from '@test/phone';
+import { createServices, plainFile, sample, TODAY } from '@test/phone';
+import { loadYardsticks } from '../charging/history.service';
 import { findResumable } from '../inspection/reports.service';
 import { shareBackup, shareRecordsCsv } from './backup.service';
 
@@ -38,6 +39,30 @@ test('on another phone, the old phone’s battery is not taken for this one', as
   const phone = await createServices({ system: 'android' });
   await phone.importFile(BACKUP);
   expect((await phone.rows('device')).map((device) => device.isThisPhone)).toEqual([0, 0]);
+});
+
+test('on another phone, the old phone’s session is not the peak', async () => {
+  const phone = await createServices({ system: 'android' });
+  await phone.importFile(edited(/"uncertainty":[\d.]+/, '"uncertainty":0.1'));
+  expect((await loadYardsticks(phone.context)).peak).toBeNull();
+});
+
+test('a duplicate in the backup does not double the drain of a record that is here', async () => {
+  const [old, fresh] = [await createServices(), await createServices()];
+  const day = (number) => sample(`ios-analytics/repeat-day${number}.ips.ca.synced`);
+  for (const file of [day(2), day(2)]) await old.importFile(file, { yes: true });
+  await shareBackup(old.context, UNITS);
+
+  await fresh.importFile(day(1));
+  await fresh.importFile({ name: 'backup', content: old.shared[0].text });
+  expect(await fresh.rows('usageSample')).toHaveLength(2);
+});
+
+test('a session that is still running stays out of the backup', async () => {
+  const phone = await usedPhone();
+  await phone.sql.run("UPDATE chargeSession SET state = 'running'");
+  await shareBackup(phone.context, UNITS);
+  expect(JSON.parse(phone.shared[0].text)).toMatchObject({ chargeSession: [], chargeSample: [] });
 });
 
 test('on another phone, the old phone’s unfinished test cannot be resumed', async () => {

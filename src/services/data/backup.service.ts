@@ -3,6 +3,7 @@ import { listDevices, refreshDevices } from '@/db/devices.repository';
 import { insertTables, readTable, readTables } from '@/db/tables.repository';
 import { writeBackup, type Backup } from '@/domain/backup/file';
 import { missingRows } from '@/domain/backup/merge';
+import type { Tables } from '@/domain/backup/tables';
 import { recordsCsv } from '@/domain/battery/records-csv';
 import type { Units } from '@/domain/format';
 import { localDay } from '@/domain/time';
@@ -21,13 +22,21 @@ export async function shareBackup(context: Context & Needs<'shareSheet'>, units:
     phoneModelId: phone.modelId,
     temperatureUnit: units.temperature,
     byteUnit: units.bytes,
-    tables: await db.read((sql) => readTables(sql, pace)),
+    tables: withoutRunningSession(await db.read((sql) => readTables(sql, pace))),
   };
   await shareSheet.shareText({
     fileName: `cellgauge-backup-${localDay(clock.now())}.json`,
     mimeType: 'application/json',
     text: await writeBackup(backup, pace),
   });
+}
+
+/** Restored half-done, it would keep the finished session in a later backup out. */
+function withoutRunningSession(tables: Tables): Tables {
+  const chargeSession = tables.chargeSession.filter(({ state }) => state !== 'running');
+  const ids = new Set(chargeSession.map(({ id }) => id));
+  const chargeSample = tables.chargeSample.filter(({ sessionId }) => ids.has(sessionId));
+  return { ...tables, chargeSession, chargeSample };
 }
 
 /** Adds what the backup has and this phone lacks, in one transaction. */

@@ -2,7 +2,12 @@ import { listDevices } from '@/db/devices.repository';
 import { devicesWithSignature, neighboursAt } from '@/db/records.repository';
 import { carriesOn, newCycleFall } from '@/domain/battery/continuity';
 import type { Device } from '@/domain/battery/device';
-import { deviceChoices, newThisPhone, type DeviceChoice } from '@/domain/battery/device-choices';
+import {
+  deviceChoices,
+  newThisPhone,
+  suitsPhone,
+  type DeviceChoice,
+} from '@/domain/battery/device-choices';
 import { signatureOf, statedDesignSource, type DatedFindings } from '@/domain/import/findings';
 import type { Needs } from '../context';
 import type { Asker } from './questions';
@@ -41,8 +46,10 @@ async function presumeOwner(context: Context, found: DatedFindings, claim: Claim
   if (claim === 'otherDevice') return null;
 
   const { designCapacityMah } = found.figures;
+  if (designCapacityMah === null) return recogniseDevice(context, found, saved);
+
   const isFirstPlainFile = found.device === null && saved.length === 0;
-  if ((claim === 'thisPhone' || isFirstPlainFile) && designCapacityMah !== null) {
+  if (claim === 'thisPhone' || (isFirstPlainFile && suitsPhone(context.phone, designCapacityMah))) {
     const thisPhone = saved.find((device) => device.isThisPhone);
     return thisPhone ?? newThisPhone(context.phone, designCapacityMah, statedDesignSource(found));
   }
@@ -62,10 +69,7 @@ async function recogniseDevice({ db }: Context, found: DatedFindings, saved: Dev
       }),
   );
 
-  // A plain file may have no date of its own, so its design capacity is all there is to go by.
-  const following = lookalikes.filter(
-    ({ neighbours }) => found.device === null || carriesOn(figures, neighbours),
-  );
+  const following = lookalikes.filter(({ neighbours }) => carriesOn(figures, neighbours));
   const maybeReplaced = lookalikes.filter(({ neighbours }) => newCycleFall(figures, neighbours));
   const [only, rival] = following.length > 0 ? following : maybeReplaced;
   return only && !rival ? only.device : null;

@@ -2,7 +2,7 @@ import { healthPct } from '@/domain/battery/health';
 import { spansOf } from '@/domain/drain/summary';
 import { analyticsHistory, analyticsLog } from '@dev/generate/analytics-log';
 import bundles from '@dev/samples/bundles/expected.json';
-import { createServices, sample, TODAY } from '@test/phone';
+import { createServices, plainFile, sample, TODAY } from '@test/phone';
 import { editDevice } from '../battery/devices.service';
 import { loadOverview } from '../battery/overview.service';
 import { removeRecord } from '../battery/records.service';
@@ -33,6 +33,22 @@ describe('whose battery', () => {
     expect(phone.questions).toEqual(['whose', 'whose']);
   });
 
+  test('months between two logs do not excuse a leap in wear', async () => {
+    const autumn = analyticsLog({ day: '2026-10-01', cycles: 200, capacityMah: 3200 });
+    const phone = await phoneWith([autumn, log(5, { cycles: 460, capacityMah: 2760 })]);
+    expect(phone.questions).toEqual(['whose', 'whose']);
+  });
+
+  test('a plain file that cannot follow from the last one is asked about', async () => {
+    const phone = await phoneWith([plainFile(), plainFile({ cycleCount: 900 })]);
+    expect(phone.questions[0]).toBe('whose');
+  });
+
+  test('a first plain file with a far larger battery is not taken for this phone', async () => {
+    const phone = await phoneWith([plainFile({ designCapacity: 5000, fullChargeCapacity: 4800 })]);
+    expect((await overview(phone)).device.isThisPhone).toBe(false);
+  });
+
   test('a watch’s log is never offered as this phone', async () => {
     const { device } = await overview(
       await phoneWith([sample('ios-analytics/watch.ips.ca.synced')]),
@@ -51,6 +67,16 @@ describe('whose battery', () => {
 test('the latest record is the one measured last, in any order of import', async () => {
   const phone = await phoneWith([log(3, { cycles: 414 }), log(1, { cycles: 412 })]);
   expect((await overview(phone)).latest.cycleCount).toBe(414);
+});
+
+test('a plain file dated in the future is refused', async () => {
+  const outcome = await (await createServices()).importFile(plainFile({ date: '2072-01-05' }));
+  expect(outcome.message).toMatch(/in the future/);
+});
+
+test('a fall of one cycle is noise, not a new battery', async () => {
+  const phone = await phoneWith([log(1, { cycles: 413 }), log(2, { cycles: 412 })]);
+  expect((await overview(phone)).trend).toHaveLength(2);
 });
 
 describe('a fall in cycles', () => {

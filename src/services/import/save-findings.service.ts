@@ -3,9 +3,15 @@ import { findRecordAt } from '@/db/records.repository';
 import { insertUsage } from '@/db/usage.repository';
 import type { DeviceChoice } from '@/domain/battery/device-choices';
 import type { UsageSample } from '@/domain/drain/usage';
-import { tellsWear, withDate, type DatedFindings, type Findings } from '@/domain/import/findings';
+import {
+  isMisdated,
+  tellsWear,
+  withDate,
+  type DatedFindings,
+  type Findings,
+} from '@/domain/import/findings';
 import { objectionTo, samplesFrom } from '@/domain/import/records-from';
-import { noBatteryData } from '@/domain/import/refusal';
+import { noBatteryData, refusal } from '@/domain/import/refusal';
 import type { Sql } from '@/ports/sql';
 import type { Needs } from '../context';
 import { findOwner, type Claim } from './find-owner.service';
@@ -20,6 +26,11 @@ export interface Submission {
   findings: Findings;
   claim: Claim;
 }
+
+const FUTURE_DATE = refusal(
+  'This reading is dated in the future.',
+  'Correct its date, or this phone’s clock.',
+);
 
 /** Settles every question first, then saves all that the file gave in one transaction. */
 export async function saveFindings(
@@ -41,6 +52,7 @@ export async function saveFindings(
     });
   }
 
+  if (isMisdated(found, origin.importedAt)) return FUTURE_DATE;
   if (!tellsWear(found)) return saveConfigAlone(found.notes);
   const owner = await findOwner(context, found, claim, asker);
   if (!owner) return { kind: 'skipped' };

@@ -48,11 +48,15 @@ function linesWith(term: string, block: string): [number, string][] {
   return lines;
 }
 
-function wantedEvent(line: string): LogEvent[] {
-  const event = parseJson(line);
-  if (!isJsonObject(event)) return [];
+export function parseEvent(line: string): LogEvent | null {
+  const event = line.includes('"message"') ? parseJson(line) : null;
+  if (!isJsonObject(event)) return null;
   const { name, message } = event;
-  if (typeof name !== 'string' || !isJsonObject(message)) return [];
-  const isWanted = Object.values(EVENT_NAMES).some((start) => name.startsWith(start));
-  return isWanted ? [{ name, message }] : [];
+  return typeof name === 'string' && isJsonObject(message) ? { name, message } : null;
+}
+
+function wantedEvent(line: string): LogEvent[] {
+  const event = parseEvent(line);
+  const isWanted = Object.values(EVENT_NAMES).some((start) => event?.name.startsWith(start));
+  return event && isWanted ? [event] : [];
 }

@@ -6,15 +6,16 @@ import { findings, type Findings } from '../findings';
 import { noBatteryData, type Refusal } from '../refusal';
 import { batteryFigures } from './battery';
 import { dayDrain } from './drain';
-import { collectEvents } from './events';
+import { collectEvents, parseEvent } from './events';
 import { findHeader, type LogHeader } from './header';
 
 const ANALYTICS_BUG_TYPE = '211';
-const WHOLE_EVENT_LINE = /^\{.*"message":\{.*\},"name":".*\}\s*$/m;
 
 /** Event lines copied without their header count too. */
 export function isAnalyticsLog(head: string): boolean {
-  return findHeader(head) !== null || WHOLE_EVENT_LINE.test(head);
+  return (
+    findHeader(head) !== null || head.split(/[\r\n]/).some((line) => parseEvent(line) !== null)
+  );
 }
 
 /** Reads the daily log of iOS 16 and later. It states no design capacity. */

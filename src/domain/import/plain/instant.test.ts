@@ -26,8 +26,8 @@ test.each([
   expect(parseInstant(written)).toBe(Date.UTC(2026, 0, 15, 21, 30));
 });
 
-test('a date that could be day or month first is ambiguous', () => {
-  expect(parseInstant('01/02/2026')).toBe('ambiguous');
+test.each(['01/02/2026', '26-01-15'])('“%s” is ambiguous', (written) => {
+  expect(parseInstant(written)).toBe('ambiguous');
 });
 
 test('a day that does not exist is unreadable', () => {

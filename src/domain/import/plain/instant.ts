@@ -36,7 +36,8 @@ function possibleDays(date: string): string[] {
     .trim();
   // No country writes the month first with dots.
   const orders = date.includes('.') ? DAY_FIRST : [...DAY_FIRST, ...MONTH_FIRST];
-  const days = [...YEAR_FIRST, ...NAMED_MONTH, ...orders]
+  const shortYearFirst = date.includes('-') ? ['yy M d'] : [];
+  const days = [...YEAR_FIRST, ...NAMED_MONTH, ...orders, ...shortYearFirst]
     .flatMap(
       (pattern) => plausible('measuredAt', parse(words, pattern, MID_CENTURY).getTime()) ?? [],
     )

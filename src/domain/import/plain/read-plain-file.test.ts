@@ -36,11 +36,40 @@ test('refuses capacities that no one battery could have', async () => {
 });
 
 test('refuses a date that could be day or month first', async () => {
-  expect((await inspect(`${BASE}Date: 01/02/2026`)).cause).toMatch(/day or month first/);
+  expect((await inspect(`${BASE}Date: 01/02/2026`)).cause).toMatch(/more than one date/);
 });
 
 test('does not take the charger’s voltage for the battery’s', async () => {
   expect((await inspect(`${BASE}Max charging voltage: 5000`)).voltageMv).toBeNull();
+});
+
+test.each([
+  ['a text section', `${BASE}[Charger]\nVoltage: 9000`],
+  ['a JSON object', plainFile({ charger: { voltage: 9000 } }).content],
+])('ignores %s about something else', async (_form, text) => {
+  expect(await inspect(text)).toMatchObject({ ...READING, voltageMv: null });
+});
+
+test('reads a unit that has a column of its own', async () => {
+  expect((await inspect(`${BASE}Temperature,77,°F`)).temperatureC).toBe(25);
+});
+
+test('refuses a spreadsheet with a column for each of two readings', async () => {
+  const text = BASE.replace('Cycle Count: 412', 'Cycle Count,5,120');
+  expect((await inspect(text)).cause).toMatch(/more than one value/);
+});
+
+test('finds a usage list inside the battery’s object', async () => {
+  const usage = [
+    {
+      scenario: 'screen on',
+      startAt: '2026-01-14 10:00',
+      endAt: '2026-01-14 12:00',
+      levelDropPct: '20,5%',
+    },
+  ];
+  const { drainPctPerHour } = await inspect(`{"battery":${plainFile({ usage }).content}}`);
+  expect(drainPctPerHour.screenOn).toBe(10.25);
 });
 
 test('leaves out an impossible temperature, and says so', async () => {

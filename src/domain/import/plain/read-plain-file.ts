@@ -1,21 +1,17 @@
 import type { DeviceHint } from '@/domain/battery/device';
 import { findings, type Findings } from '../findings';
-import { jsonObjectIn, pickLoosely } from '../json';
+import { jsonObjectIn } from '../json';
 import { noBatteryData, refusal, type Refusal } from '../refusal';
+import { statementsInJson, usageInJson } from './in-json';
+import { statementsInText } from './in-text';
 import { resolveFigures } from './resolve';
-import { statementsInJson, statementsInText, type Statement } from './statements';
+import { REQUIRED_FIGURES, type Statement } from './statement';
 import { readUsageList } from './usage-list';
 
 // Longer text is searched block by block, since parsing it whole would freeze the screen.
 const LONGEST_JSON_CHARS = 256 * 1024;
 // Far more than one reading has, so a file with more is refused as ambiguous anyway.
 const MOST_STATEMENTS_OF_A_KEY = 4;
-
-const REQUIRED = [
-  { name: 'designCapacityMah', label: 'design capacity' },
-  { name: 'fullChargeCapacityMah', label: 'full charge capacity' },
-  { name: 'cycleCount', label: 'cycle count' },
-] as const;
 
 const APPLE_FRAGMENT: DeviceHint = {
   system: 'ios',
@@ -34,7 +30,7 @@ export async function readPlainFile(blocks: AsyncIterable<string>): Promise<Find
 
   // Apple's logs state no design capacity, so a piece of one cannot either.
   const isAppleFragment = statements.some(({ key }) => /^last_value_/i.test(key));
-  const missing = REQUIRED.filter(({ name }) => figures[name] === null).filter(
+  const missing = REQUIRED_FIGURES.filter(({ name }) => figures[name] === null).filter(
     ({ name }) => !(isAppleFragment && name === 'designCapacityMah'),
   );
   if (missing.length > 0) {
@@ -48,7 +44,7 @@ export async function readPlainFile(blocks: AsyncIterable<string>): Promise<Find
   if (mentionsUsage && !json) {
     return refusal('The usage list cannot be read.', 'It must be in whole JSON of 256 KB at most.');
   }
-  const usage = readUsageList(pickLoosely(json, ['usage']).usage);
+  const usage = readUsageList(usageInJson(json));
   if (!Array.isArray(usage)) return usage;
 
   return findings({
@@ -63,19 +59,30 @@ export async function readPlainFile(blocks: AsyncIterable<string>): Promise<Find
 /** `text` is null for a file that is too long to keep whole. */
 async function scan(blocks: AsyncIterable<string>) {
   const byKey = new Map<string, Map<string | number, Statement>>();
-  let text = '';
   let mentionsUsage = false;
-  for await (const block of blocks) {
-    if (text.length <= LONGEST_JSON_CHARS) text += block;
-    mentionsUsage ||= /"usage"\s*:\s*\[/i.test(block);
-    for (const statement of statementsInText(block)) {
+
+  function search(part: string) {
+    mentionsUsage ||= /"usage"\s*:\s*\[/i.test(part);
+    for (const statement of statementsInText(part)) {
       const byValue = byKey.get(statement.key) ?? new Map();
       if (byValue.size < MOST_STATEMENTS_OF_A_KEY) byValue.set(statement.value, statement);
       byKey.set(statement.key, byValue);
     }
   }
+
+  let part = '';
+  let isWhole = true;
+  for await (const block of blocks) {
+    part += block;
+    if (part.length <= LONGEST_JSON_CHARS) continue;
+    search(part);
+    part = '';
+    isWhole = false;
+  }
+  search(part);
+
   return {
-    text: text.length <= LONGEST_JSON_CHARS ? text : null,
+    text: isWhole ? part : null,
     textStatements: [...byKey.values()].flatMap((byValue) => [...byValue.values()]),
     mentionsUsage,
   };

@@ -2,7 +2,7 @@ import { group, groups, sort } from 'd3-array';
 import { plausibleFigures, type BatteryFigures, type FigureName } from '@/domain/battery/figures';
 import { parseInstant } from './instant';
 import { parseQuantity } from './quantity';
-import type { Statement } from './statements';
+import type { Statement } from './statement';
 
 interface Resolved {
   figures: BatteryFigures;
@@ -46,7 +46,7 @@ function parseStatement({ name, key, value, unit }: Statement): number | string 
     return parseQuantity(name, value, unit) ?? `${quoted} has an unknown unit or is out of range.`;
   }
   const at = parseInstant(String(value));
-  if (at === 'ambiguous') return `${quoted} could be day or month first. Write it as YYYY-MM-DD.`;
+  if (at === 'ambiguous') return `${quoted} could be more than one date. Write it as YYYY-MM-DD.`;
   if (at === 'unreadable') return `${quoted} is not a date. Write it as YYYY-MM-DD.`;
   return at;
 }

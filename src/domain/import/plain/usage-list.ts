@@ -8,8 +8,7 @@ import { numeralReadings } from './quantity';
 const FIELDS = ['scenario', 'startAt', 'endAt', 'levelDropPct'] as const;
 
 /** Reads the samples that a plain JSON file lists under `usage`. One listed twice counts once. */
-export function readUsageList(list: unknown): UsageSpan[] | Refusal {
-  if (!Array.isArray(list)) return [];
+export function readUsageList(list: unknown[]): UsageSpan[] | Refusal {
   const spans = new Map<string, UsageSpan>();
   for (const [index, entry] of list.entries()) {
     const span = readSpan(entry);
