@@ -1,6 +1,9 @@
 import { range } from 'd3-array';
+import { createDatabase } from '@/db/database';
 import { saveSnapshot } from '@/db/snapshots.repository';
+import type { DiskSpace } from '@/domain/monitor/readings';
 import { DAY_MS, localDay } from '@/domain/time';
+import type { Sql } from '@/ports/sql';
 import { analyticsHistory } from '../generate/analytics-log';
 import { storeCharge } from '../generate/charge';
 import type { StandIns } from '../stand-ins';
@@ -9,10 +12,14 @@ const DAYS = 14;
 
 /** Two weeks of use. The logs go through the real importer, as if they had been shared to the app. */
 export async function loadHistory({ ports, shareToApp }: StandIns) {
-  const sql = await ports.databaseFile.open();
+  const db = createDatabase(await ports.databaseFile.open());
+  await db.write((sql) => storePast(sql, ports.monitor.settings.disk));
+  shareToApp(analyticsHistory(DAYS, Date.now()));
+}
+
+async function storePast(sql: Sql, { totalBytes, freeBytes }: DiskSpace) {
   const daysAgo = (days: number) => Date.now() - days * DAY_MS;
 
-  const { totalBytes, freeBytes } = ports.monitor.settings.disk;
   for (const days of range(1, DAYS)) {
     const date = localDay(daysAgo(days));
     const sinceUsedBytes = Math.round((days + Math.sin(days)) * 2.4e8);
@@ -32,5 +39,4 @@ export async function loadHistory({ ports, shareToApp }: StandIns) {
     pctPerMin: 1.7,
     minutes: 30,
   });
-  shareToApp(analyticsHistory(DAYS, Date.now()));
 }

@@ -21,7 +21,7 @@ export function ChoiceStrip<Value>({ label, options, value, onChange }: ChoiceSt
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-11 grow p-1 active:opacity-60"
+            className="min-h-11 min-w-11 max-w-full grow p-1 active:opacity-60"
           >
             <View
               className={clsx('grow justify-center rounded-3xl px-2', isChosen && 'bg-segment')}

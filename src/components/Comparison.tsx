@@ -7,7 +7,7 @@ import { Body, Caption, Figure } from './Type';
 /** The names of the two columns. */
 export function ComparisonHeads({ names }: { names: Pair<string> }) {
   return (
-    <View className="flex-row gap-3 px-4">
+    <View className="flex-row gap-6 px-4">
       {names.map((name, column) => (
         <Body key={column} role="heading" className="flex-1 font-semibold">
           {name}
@@ -36,7 +36,7 @@ export function ComparisonRow({ label, values, tag, isHighlighted }: ComparisonR
         <Caption className="flex-1">{label}</Caption>
         {tag && <Tag {...tag} />}
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-6">
         {values.map((value, column) => (
           <View key={column} className="flex-1 justify-center">
             <Figure value={value} className="font-semibold text-base" />

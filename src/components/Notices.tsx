@@ -8,6 +8,7 @@ import { Body } from './Type';
 import { useAnnouncement } from './use-announcement';
 
 const VISIBLE_MS = 5000;
+const ABOVE_TAB_BAR = 92;
 
 const config: ToastConfig = {
   success: ({ text1 }) => <Notice text={text1} icon={CircleCheck} />,
@@ -15,8 +16,15 @@ const config: ToastConfig = {
 };
 
 export function Notices() {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + 12} visibilityTime={VISIBLE_MS} />;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_TAB_BAR}
+      visibilityTime={VISIBLE_MS}
+    />
+  );
 }
 
 function Notice({ text, icon }: { text?: string; icon: typeof CircleAlert }) {

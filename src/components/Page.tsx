@@ -18,16 +18,16 @@ interface PageProps {
   children: ReactNode;
   /** The screen's main buttons, pinned below the cards. */
   footer?: ReactNode;
-  /** Scrolls to the top on turning true, for a banner that has just appeared there. */
-  showsTop?: boolean;
+  /** Names what has appeared at the top. The page scrolls there whenever it changes. */
+  newsAtTop?: string | null;
 }
 
 /** One scrolling column of cards. */
-export function Page({ children, footer, showsTop }: PageProps) {
+export function Page({ children, footer, newsAtTop }: PageProps) {
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   useEffect(() => {
-    if (showsTop) scroller.current?.scrollTo({ y: 0 });
-  }, [showsTop]);
+    if (newsAtTop) scroller.current?.scrollTo({ y: 0 });
+  }, [newsAtTop]);
   const clearance = useBottomClearance();
   const paddingBottom = 2 * GUTTER + (footer ? 0 : clearance);
   return (

@@ -34,15 +34,24 @@ export function Overline({ className, ...props }: TextProps) {
   );
 }
 
+interface FigureProps {
+  value: string | null;
+  className?: string;
+  /** Sets whatever follows the last digit in smaller type. */
+  hasSmallUnit?: boolean;
+}
+
 /** A measured value. An unknown one reads "Not available", and is never a zero or a dash. */
-export function Figure({ value, className }: { value: string | null; className?: string }) {
+export function Figure({ value, className, hasSmallUnit }: FigureProps) {
   if (value === null) return <Caption>{NOT_AVAILABLE}</Caption>;
+  const unitStart = hasSmallUnit ? value.search(/\D*$/) : value.length;
   return (
     <Text
       maxFontSizeMultiplier={LARGE_TEXT_GROWTH}
       className={cn('font-bold text-xl tracking-tight text-foreground', className)}
     >
-      {value}
+      {value.slice(0, unitStart)}
+      {hasSmallUnit && <Text className="font-semibold text-xs">{value.slice(unitStart)}</Text>}
     </Text>
   );
 }

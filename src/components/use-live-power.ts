@@ -6,11 +6,11 @@ const REFRESH_MS = 3000;
 const UNKNOWN: Power = { levelPct: null, state: null };
 
 /** This phone's level and plug state, kept fresh while the screen is visible. */
-export function useLivePower(): Power {
+export function useLivePower(): Power & { isRead: boolean } {
   const { data } = usePowerQuery(undefined, {
     skip: !useIsVisible(),
     pollingInterval: REFRESH_MS,
     refetchOnMountOrArgChange: true,
   });
-  return data ?? UNKNOWN;
+  return { ...(data ?? UNKNOWN), isRead: data !== undefined };
 }

@@ -63,6 +63,7 @@ export function createFormat(locale: string, units: Units) {
     units,
     whole: writer(whole),
     tenths: writer(tenths),
+    hundredths: writer(hundredths),
     pct: writer((value) => `${whole(value)}%`),
     health: writer((value) => `${tenths(value)}%`),
     pctPerHour: writer((value) => `${tenths(value)}%/h`),

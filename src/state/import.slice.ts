@@ -49,7 +49,7 @@ export const importSlice = createSlice({
       state.finished.push(payload);
     },
     summaryDismissed(state) {
-      state.finished = [];
+      if (state.queue.length === 0) state.finished = [];
     },
   },
 });

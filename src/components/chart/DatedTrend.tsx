@@ -31,7 +31,13 @@ export function DatedTrend({ figures, ...chart }: DatedTrendProps) {
         ))}
       </View>
       <View className={clsx(!isCramped && 'flex-1')}>
-        <TimeChart {...chart} writeTime={spanMs > YEARLESS_SPAN_MS ? format.date : format.day} />
+        {points.length > 1 ? (
+          <TimeChart {...chart} writeTime={spanMs > YEARLESS_SPAN_MS ? format.date : format.day} />
+        ) : (
+          <View className="rounded-2xl bg-surface-secondary p-4">
+            <Caption className="text-center">A second day’s reading starts the chart.</Caption>
+          </View>
+        )}
       </View>
     </View>
   );

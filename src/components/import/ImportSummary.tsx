@@ -72,10 +72,15 @@ function remarksOn(outcome: ImportOutcome, format: Format): string[] {
     case 'duplicate':
       return [outcome.addedDrain ? 'Already saved. Its new drain was added.' : 'Already saved.'];
     case 'restored': {
-      const counts = Object.entries(outcome.counts).map(([noun, count]) =>
-        format.count(count, noun),
-      );
-      return ['The backup was restored.', `New here: ${counts.join(', ')}.`];
+      const counts = Object.entries(outcome.counts)
+        .filter(([, count]) => count > 0)
+        .map(([noun, count]) => format.count(count, noun));
+      return [
+        'The backup was restored.',
+        counts.length > 0
+          ? `New here: ${counts.join(', ')}.`
+          : 'Everything in it was here already.',
+      ];
     }
     case 'skipped':
       return [];

@@ -18,14 +18,18 @@ export function modelsWithId(modelId: string | null): AppleModel[] {
   return APPLE_MODELS.filter((model) => modelId !== null && model.ids.includes(modelId));
 }
 
-/** The models that could have written a file, newest first. Those with its RAM size lead. */
+/** The models that could have written a file: iPhones, surer matches and newer ones first. */
 export function modelsLike(hint: DeviceHint): AppleModel[] {
   if (hint.system === 'android') return [];
   if (hint.modelId) return modelsWithId(hint.modelId);
 
   const isWatch = (model: AppleModel) => model.name.startsWith('Apple Watch');
-  const hasItsRam = (model: AppleModel) => Number(model.ramGb.some((gb) => gb === hint.ramGb));
+  const isIpad = (model: AppleModel) => Number(model.name.startsWith('iPad'));
+  const hasUnknownRam = (model: AppleModel) => Number(model.ramGb.length === 0);
+  const mayHaveItsRam = ({ ramGb }: AppleModel) =>
+    hint.ramGb === null || ramGb.length === 0 || ramGb.includes(hint.ramGb);
   return APPLE_MODELS.filter((model) => isWatch(model) === (hint.system === 'watchos'))
+    .filter(mayHaveItsRam)
     .reverse()
-    .sort((a, b) => hasItsRam(b) - hasItsRam(a));
+    .sort((a, b) => isIpad(a) - isIpad(b) || hasUnknownRam(a) - hasUnknownRam(b));
 }

@@ -23,6 +23,7 @@ const CAPACITY_SHARE = { fixed: 0.05, perDay: 0.001 };
 const OPERATING_HOURS = { fixed: 48, perDay: 24 };
 // Over a longer time, any battery of the same model could pass for this one.
 const MOST_DAYS_OF_WEAR = 14;
+const MOST_DAYS_APART = 100;
 
 /** The fall in cycles that saving this reading would add to the device's history. */
 export function newCycleFall(
@@ -58,6 +59,7 @@ function couldFollow(earlier: DatedFigures, later: DatedFigures): boolean {
 
   const capacityShare = rise('fullChargeCapacityMah') / (earlier.fullChargeCapacityMah ?? 1);
   return (
+    days <= MOST_DAYS_APART &&
     rise('cycleCount') >= -CYCLE_NOISE &&
     rise('cycleCount') <= allowed(CYCLES) &&
     rise('operatingHours') >= 0 &&

@@ -34,13 +34,17 @@ export function chargingCurrentMa({ currentNow }: RawGauge): number | null {
   return currentMa > 0 && currentMa <= HIGHEST_CURRENT_MA ? currentMa : null;
 }
 
+export function isTooLowToEstimate(levelPct: number | null): boolean {
+  return levelPct !== null && levelPct < MIN_ESTIMATE_LEVEL_PCT;
+}
+
 /** Estimates the full capacity as the charge now held over the level now shown. */
 export function readGauge(
   raw: RawGauge | null,
   levelPct: number | null,
   designCapacityMah: number,
 ): GaugeReading {
-  if (levelPct !== null && levelPct < MIN_ESTIMATE_LEVEL_PCT) return { kind: 'levelTooLow' };
+  if (isTooLowToEstimate(levelPct)) return { kind: 'levelTooLow' };
   const heldMah = androidCapacityMah(raw?.chargeCounter ?? null);
   if (!raw || heldMah === null || levelPct === null) return { kind: 'unsupported' };
 

@@ -32,6 +32,14 @@ test('the rated cycles are reached at the user’s own pace', () => {
   expect(verdict.reachesRatedCyclesAt).toBe(220 * DAY_MS);
 });
 
+test('a new battery is not yet said to wear slowly', () => {
+  expect(judgeBattery(record(104, 0), [], 1000).rating.wear).toBe('tooEarly');
+});
+
+test('a record from years ago gives no pace', () => {
+  expect(judgeBattery(record(90, 400, 900), [record(91, 300, 0)], 500).cyclesPerDay).toBeNull();
+});
+
 test('a week of history gives no date', () => {
   expect(
     judgeBattery(record(90, 400, 7), [record(91, 390, 0)], 500).reachesRatedCyclesAt,

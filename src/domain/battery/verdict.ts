@@ -12,6 +12,10 @@ const NOISE_PCT = 3;
 // Two weeks take in weekdays and weekends. Habits from over three months ago say little.
 const MIN_PACE_DAYS = 13;
 const PACE_WINDOW_DAYS = 90;
+// With no record in that window, one up to a year old still serves.
+const LONGEST_PACE_DAYS = 365;
+// A new battery starts a few points either side of 100%, which hides this many cycles of wear.
+const MIN_CYCLES_TO_JUDGE = 100;
 // With fewer whole cycles than this, one more or less moves the pace by over a fifth.
 const MIN_PACE_CYCLES = 5;
 
@@ -23,7 +27,7 @@ export interface Verdict {
     cycleCount: number;
     /** The health at this cycle count on a straight line from new to the rating. */
     expectedPct: number;
-    wear: 'slower' | 'asRated' | 'faster';
+    wear: 'tooEarly' | 'slower' | 'asRated' | 'faster';
   } | null;
   /** Null without enough history. */
   cyclesPerDay: number | null;
@@ -65,6 +69,8 @@ function compareWithRating(
   const shareUsed = Math.min(1, cycleCount / ratedCycles);
   const expectedPct = 100 - (100 - WORN_BELOW_PCT) * shareUsed;
   const rating = { ratedCycles, cycleCount, expectedPct };
+  if (cycleCount < MIN_CYCLES_TO_JUDGE && health >= expectedPct - NOISE_PCT)
+    return { ...rating, wear: 'tooEarly' };
   if (health > expectedPct + NOISE_PCT) return { ...rating, wear: 'slower' };
   if (health < expectedPct - NOISE_PCT && shareUsed < 1) return { ...rating, wear: 'faster' };
   return { ...rating, wear: 'asRated' };
@@ -76,7 +82,8 @@ function cyclePace(latest: BatteryRecord, history: BatteryRecord[]): number | nu
     (record) => record.cycleCount !== null && Math.round(daysAgo(record)) >= MIN_PACE_DAYS,
   );
   const start = oldEnough.find((record) => daysAgo(record) <= PACE_WINDOW_DAYS) ?? oldEnough.at(-1);
-  if (!start || start.cycleCount === null || latest.cycleCount === null) return null;
+  if (!start || daysAgo(start) > LONGEST_PACE_DAYS) return null;
+  if (start.cycleCount === null || latest.cycleCount === null) return null;
 
   const cycles = latest.cycleCount - start.cycleCount;
   return cycles >= MIN_PACE_CYCLES ? cycles / daysAgo(start) : null;

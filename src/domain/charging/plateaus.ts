@@ -41,12 +41,16 @@ export const EMPTY_CURVE: Curve = { plateaus: [], gaps: [], measured: { sumMa: 0
 // Below this the battery is resting, which the estimate leaves out too.
 const RESTING_MA = 100;
 
+export function isLongGap({ from, to }: Period): boolean {
+  return to - from > LONGEST_COUNTED_ABSENCE_MS;
+}
+
 export function extendCurve(curve: Curve, sample: ChargeSample): Curve {
   if (!sample.plugged) return curve;
   const { at, levelPct, measuredCurrentMa } = sample;
   const { plateaus, gaps, measured } = curve;
   const last = plateaus.at(-1);
-  const afterGap = last !== undefined && at - last.to > LONGEST_COUNTED_ABSENCE_MS;
+  const afterGap = last !== undefined && isLongGap({ from: last.to, to: at });
   const isCharging = measuredCurrentMa !== null && measuredCurrentMa > RESTING_MA;
 
   return {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@/domain/time';
 import { analyticsHistory, analyticsLog } from '@dev/generate/analytics-log';
 import { happen, importFiles, item, launchApp, relaunch, tap, type } from '@test/app';
 import { createPhone, plainFile, sample, TODAY } from '@test/phone';
@@ -16,6 +17,14 @@ test('a shared log shows its health once the user confirms the phone', async () 
   await happen(() => phone.shareToApp([analyticsLog({ day: '2027-01-06', capacityMah: 3014 })]));
   await tap(/^This phone/);
   expect(await screen.findByRole('img', { name: /^Battery health 90\.0%/ })).toBeOnTheScreen();
+});
+
+test('a log’s design capacity can be typed', async () => {
+  await importFiles(await launchApp(), [analyticsLog({ day: '2027-01-06', capacityMah: 3000 })]);
+  await tap('Type the design capacity');
+  await type('Design capacity (mAh)', '4000');
+  await tap('Save');
+  expect(await screen.findByRole('img', { name: /^Battery health 75\.0%/ })).toBeOnTheScreen();
 });
 
 test('two weeks of logs give a runtime range with its sample count', async () => {
@@ -142,12 +151,20 @@ describe('on Android', () => {
 
   test('the second reading takes one tap', async () => {
     const phone = await readAt(80);
+    phone.ports.clock.setBy(DAY_MS);
     await tap('Read from this phone');
     expect(await phone.rows('batteryRecord')).toHaveLength(2);
   });
 
+  test('a second tap within the hour saves no duplicate', async () => {
+    const phone = await readAt(80);
+    await tap('Read from this phone');
+    expect(await phone.rows('batteryRecord')).toHaveLength(1);
+  });
+
   test('a low level is declined', async () => {
-    await readAt(20);
+    (await launchApp(createPhone({ system: 'android' }))).ports.battery.set({ levelPct: 20 });
+    await tap('Read from this phone');
     expect(screen.getByText(/Charge to at least 50%/)).toBeOnTheScreen();
   });
 });

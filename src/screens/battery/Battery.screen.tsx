@@ -4,13 +4,12 @@ import type { BatteryOverview } from '@/services/battery/overview.service';
 import { useOverviewQuery } from '@/state/battery.api';
 import { usePreference } from '@/state/hooks';
 import { AddReading } from './components/AddReading';
-import { DrainCard } from './components/DrainCard';
 import { FiguresCard } from './components/FiguresCard';
 import { FirstRun } from './components/FirstRun';
 import { HealthCard } from './components/HealthCard';
 import { HistoryCard } from './components/HistoryCard';
 import { RecentRecords } from './components/RecentRecords';
-import { RuntimeCard } from './components/RuntimeCard';
+import { UsageCards } from './components/UsageCards';
 import { VerdictCard } from './components/VerdictCard';
 
 export function BatteryScreen() {
@@ -31,8 +30,7 @@ function Overview({ device, devices, latest, recent, trend, usage }: BatteryOver
       <AddReading />
       <VerdictCard device={device} latest={latest} trend={trend} />
       <FiguresCard record={latest} />
-      <RuntimeCard usage={usage} isThisPhone={device.isThisPhone} />
-      <DrainCard usage={usage} />
+      <UsageCards usage={usage} isThisPhone={device.isThisPhone} />
       <HistoryCard trend={trend} replacedAt={device.batteryReplacedAt} />
       <RecentRecords deviceId={device.id} records={recent} />
     </>

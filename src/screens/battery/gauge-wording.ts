@@ -5,6 +5,7 @@ export const GAUGE_PROBLEMS = {
   saved: null,
   needsDesignCapacity: null,
   levelTooLow: `Charge to at least ${MIN_ESTIMATE_LEVEL_PCT}% first. Below that, an estimate would not be fair.`,
+  tooSoon: 'A reading from the last hour is saved already. Wear shows over weeks.',
   unsupported: 'This phone does not tell apps how much charge it holds. Try a bug report.',
   notMeasured:
     'This phone’s counter only repeats its design capacity, so it tells nothing about wear. Try a bug report.',

@@ -17,6 +17,7 @@ const ANSWERS_FROM_ESTIMATE = {
 };
 
 const WEAR = {
+  tooEarly: 'It is too new to set against that.',
   slower: 'It is wearing more slowly than that.',
   asRated: 'Its wear is in line with that.',
   faster: 'It is wearing faster than that.',
@@ -33,14 +34,14 @@ export function verdictReasons(verdict: Verdict, latest: BatteryRecord, format: 
     latest.capacityMethod === 'estimated'
       ? 'That is an estimate from the charge counter. A bug report gives the phone’s own figure.'
       : null,
-    ratingReason(verdict, format),
+    ratingReason(verdict, latest, format),
     paceReason(verdict, format),
   ].filter((reason) => reason !== null);
 }
 
-function ratingReason({ rating }: Verdict, format: Format): string {
-  if (!rating)
-    return 'Its cycles or its maker’s rating are unknown, so this rests on capacity alone.';
+function ratingReason({ rating }: Verdict, latest: BatteryRecord, format: Format): string {
+  const unknown = latest.cycleCount === null ? 'Its cycle count' : 'Its maker’s cycle rating';
+  if (!rating) return `${unknown} is unknown, so this rests on capacity alone.`;
   const { cycleCount, ratedCycles, wear } = rating;
   return `It has done ${format.count(cycleCount, 'cycle')}, and is rated to keep ${WORN_BELOW_PCT}% at ${format.whole(ratedCycles)}. ${WEAR[wear]}`;
 }

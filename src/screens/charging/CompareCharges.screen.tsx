@@ -49,7 +49,7 @@ function Compared({ charges }: { charges: Pair<Charge> }) {
   );
   const levels = `Compared from ${format.pct(fromPct)} to ${format.pct(toPct)}, which both covered.`;
   const band = ({ pctPerMin, uncertainty }: Speed) =>
-    mapPair(bandAround(pctPerMin, uncertainty), (end) => format.pctPerMin(end)).join(' to ');
+    `${mapPair(bandAround(pctPerMin, uncertainty), format.hundredths).join('–')}%/min`;
 
   return (
     <>

@@ -17,10 +17,7 @@ export function ImportQuestionScreen() {
   useEffect(() => {
     if (fileName === undefined) navigation.goBack();
   }, [fileName, navigation]);
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => dispatch(importCancelled())),
-    [navigation, dispatch],
-  );
+  useEffect(() => () => void dispatch(importCancelled()), [dispatch]);
 
   if (fileName === undefined) return null;
   if (question?.kind === 'whose') return <WhoseBattery question={question} fileName={fileName} />;

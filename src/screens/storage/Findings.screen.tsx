@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { Explainer } from '@/components/Explainer';
 import { Loaded } from '@/components/Loaded';
 import { Caption } from '@/components/Type';
 import type { FindingMonth, MediaFinding } from '@/domain/media/finding';
@@ -45,9 +46,15 @@ function Review({ kind, months }: { kind: FindingKind; months: FindingMonth[] })
     <View className="flex-1 bg-background">
       <FindingGrid
         header={
-          <Caption className="px-1">
-            {all.length > 0 ? KINDS[kind].meaning : 'Nothing is left here.'}
-          </Caption>
+          all.length > 0 ? (
+            <Caption className="px-1">{KINDS[kind].meaning}</Caption>
+          ) : (
+            <Explainer
+              icon={KINDS[kind].icon}
+              title="All clear"
+              text="Nothing of this kind is left. Go back to see the others."
+            />
+          )
         }
         months={months}
         isSelected={isSelected}

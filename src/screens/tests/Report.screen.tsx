@@ -11,8 +11,9 @@ import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { Remark } from '@/components/Remark';
 import { StatTrio } from '@/components/StatTrio';
+import { Warning } from '@/components/Warning';
 import { DISCLAIMERS } from '@/domain/disclaimers';
-import { countOf, type Report, type TestResult } from '@/domain/inspection/report';
+import { countOf, wasDenied, type Report, type TestResult } from '@/domain/inspection/report';
 import { dotted } from '@/domain/text';
 import { useFormat } from '@/state/hooks';
 import {
@@ -34,6 +35,7 @@ function Details({ report }: { report: Report }) {
   const [shareCsv] = useShareReportCsvMutation();
   const [sharePdf, { isLoading: isPrinting }] = useShareReportPdfMutation();
   const [removeReport] = useRemoveReportMutation();
+  const denied = report.items.filter(wasDenied).length;
   const count = (result: TestResult) => format.whole(countOf(result, report.items));
 
   return (
@@ -53,6 +55,9 @@ function Details({ report }: { report: Report }) {
             { icon: SkipForward, label: 'Skipped', value: count('skipped') },
           ]}
         />
+        {denied > 0 && (
+          <Warning>{`${denied} failed only because a permission was denied. That hardware was not tried.`}</Warning>
+        )}
         <Remark>{DISCLAIMERS.selfCheck}</Remark>
       </Panel>
       <ActionRow>

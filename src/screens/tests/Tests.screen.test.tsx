@@ -36,7 +36,7 @@ test('Auto Check tells a missing sensor from a silent one', async () => {
 test('the disclaimer is acknowledged only once', async () => {
   await relaunch(await openItem('display'));
   await openTab('Tests');
-  await tap('Start Manual Test');
+  await tap('Start another test');
   expect(await screen.findByRole('heading', { name: 'Display' })).toBeOnTheScreen();
 });
 
@@ -107,6 +107,13 @@ test('the speaker plays left, then right', async () => {
   await tap('Play the tone');
   await pass(3000);
   expect(state.sounds).toEqual(['left', 'right']);
+});
+
+test('a tone that never plays says so', async () => {
+  (await openItem('speaker')).faults.Speaker = 'hangs';
+  await tap('Play the tone');
+  await pass(15_000);
+  expect(screen.getByText(/did not start/)).toBeOnTheScreen();
 });
 
 test('the recording is played back, then deleted', async () => {

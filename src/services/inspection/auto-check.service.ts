@@ -27,8 +27,8 @@ export async function runAutoCheck(context: AutoCheckContext): Promise<AutoInfo>
   };
 }
 
-/** A sensor that is silent is a finding. A system that does not answer at all is not. */
 async function checkSensor({ clock, sensors }: AutoCheckContext, sensor: Sensor) {
-  const check = () => sensors.check(sensor, READING_LIMIT_MS);
-  return { sensor, state: await answerWithin(clock, 2 * READING_LIMIT_MS, check) };
+  const check = async () => ({ sensor, state: await sensors.check(sensor, READING_LIMIT_MS) });
+  const checked = await answerWithin(clock, 2 * READING_LIMIT_MS, check);
+  return checked ?? { sensor, state: 'silent' as const };
 }

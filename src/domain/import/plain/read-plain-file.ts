@@ -13,6 +13,8 @@ const LONGEST_JSON_CHARS = 256 * 1024;
 // Far more than one reading has, so a file with more is refused as ambiguous anyway.
 const MOST_STATEMENTS_OF_A_KEY = 4;
 
+const NOTHING_READ = ' If you wrote it yourself, save it as plain text (UTF-8).';
+
 const APPLE_FRAGMENT: DeviceHint = {
   system: 'ios',
   signature: 'analytics/fragment',
@@ -36,7 +38,9 @@ export async function readPlainFile(blocks: AsyncIterable<string>): Promise<Find
   if (missing.length > 0) {
     const [problem] = missing.flatMap(({ name }) => problems.get(name) ?? []);
     const labels = missing.map(({ label }) => label).join(', no ');
-    return noBatteryData(problem ?? `Read as UTF-8 text, it states no ${labels}.`);
+    return noBatteryData(
+      problem ?? `It states no ${labels}.${statements.length === 0 ? NOTHING_READ : ''}`,
+    );
   }
 
   const dateProblem = problems.get('measuredAt');

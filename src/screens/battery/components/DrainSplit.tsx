@@ -41,7 +41,7 @@ export function DrainSplit({ spans }: { spans: UsageSpan[] }) {
       <Remark>
         {fastest === undefined
           ? 'These logs give a total and no split by scenario.'
-          : 'Background is the awake part of screen-off time, at its most. Compare the three, but do not add them up.'}
+          : 'Background is an upper bound: it puts all screen-off drain on the hours awake. Compare the three, but do not add them up.'}
       </Remark>
     </>
   );

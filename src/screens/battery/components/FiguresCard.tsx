@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Clock from 'lucide-react-native/icons/clock';
-import FileSearch from 'lucide-react-native/icons/file-search';
 import { Action } from '@/components/Action';
 import { Panel } from '@/components/Panel';
 import { StatTrio } from '@/components/StatTrio';
@@ -24,7 +23,6 @@ export function FiguresCard({ record }: { record: BatteryRecord }) {
       />
       <Action
         label="Where each number came from"
-        icon={FileSearch}
         onPress={() => navigation.navigate('Record', { id })}
       />
     </Panel>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { DatedTrend } from '@/components/chart/DatedTrend';
+import { splitAtGaps } from '@/components/chart/geometry';
 import { ChoiceStrip } from '@/components/ChoiceStrip';
 import { Panel } from '@/components/Panel';
 import type { BatteryRecord } from '@/domain/battery/record';
+import { DAY_MS } from '@/domain/time';
 import { useFormat } from '@/state/hooks';
 import { MEASURES, writeChange } from '../measures';
 
@@ -11,6 +13,9 @@ const SERIES = [
   { label: 'Capacity', value: { measure: MEASURES.fullCapacity, minValueSpan: 100 } },
   { label: 'Cycles', value: { measure: MEASURES.cycles, minValueSpan: 10 } },
 ] as const;
+
+// Wear is slow, so readings a few months apart are still joined.
+const LONGEST_LINE_MS = 100 * DAY_MS;
 
 interface HistoryCardProps {
   trend: BatteryRecord[];
@@ -39,7 +44,7 @@ export function HistoryCard({ trend, replacedAt }: HistoryCardProps) {
       <ChoiceStrip label="Measure" options={SERIES} value={series} onChange={setSeries} />
       <DatedTrend
         name={measure.label}
-        stretches={[points]}
+        stretches={splitAtGaps(points, LONGEST_LINE_MS)}
         minValueSpan={minValueSpan}
         writeValue={format[measure.unit]}
         figures={[

@@ -14,9 +14,12 @@ import { ChargeChart } from './ChargeChart';
 export function ChargeCards({ title, charge }: { title: string; charge: Charge }) {
   const format = useFormat();
   const { session, curve } = charge;
+  // Until there is an estimate, the chart is all there is to see.
+  const isWaiting = session.state === 'running' && session.avgPctPerMin === null;
   const tag = statusTag(session);
   return (
     <>
+      {isWaiting && <ChargeChart curve={curve} />}
       <Panel
         title={title}
         subtitle={describeSpan(session, format)}
@@ -31,7 +34,7 @@ export function ChargeCards({ title, charge }: { title: string; charge: Charge }
           <Caption>{`The phone’s own gauge measured ${format.ma(session.measuredCurrentMa)} into the battery. A phone with two cells may show half.`}</Caption>
         )}
       </Panel>
-      <ChargeChart curve={curve} />
+      {!isWaiting && <ChargeChart curve={curve} />}
     </>
   );
 }

@@ -4,14 +4,19 @@ import { TimeChart } from '@/components/chart/TimeChart';
 import { Panel } from '@/components/Panel';
 import { Remark } from '@/components/Remark';
 import { durationMs, sortLegs, stretchesOf, type Leg } from '@/domain/charging/legs';
-import type { Curve, Plateau } from '@/domain/charging/plateaus';
+import { isLongGap, type Curve, type Plateau } from '@/domain/charging/plateaus';
 import { useFormat } from '@/state/hooks';
 
 export function ChargeChart({ curve }: { curve: Curve }) {
   const format = useFormat();
   const { holds, settling } = sortLegs(curve.plateaus);
   const marks = [
-    { label: 'Gap', periods: curve.gaps, meaning: 'not sampled. One over 2 min is left out.' },
+    { label: 'Gap', periods: curve.gaps.filter(isLongGap), meaning: 'not sampled, and left out.' },
+    {
+      label: 'Short gap',
+      periods: curve.gaps.filter((gap) => !isLongGap(gap)),
+      meaning: 'not sampled, but counted.',
+    },
     { label: 'Hold', periods: stretchesOf(holds), meaning: 'paused or full, and left out.' },
     { label: 'Jump', periods: stretchesOf(settling), meaning: 'of the gauge settling, left out.' },
   ].filter(({ periods }) => periods.length > 0);

@@ -33,8 +33,11 @@ export function WhoseBattery({
   const choose = (choice: DeviceChoice | null) => dispatch(deviceChosen(choice));
   const design = (choice: DeviceChoice) => needsDesign && format.mah(choice.designCapacityMah);
 
+  if (opened === 'typed' || !hasOtherAnswers)
+    return <TypedDevice question={question} onChoose={choose} />;
+
   return (
-    <Page footer={<Action label="Skip this file" onPress={() => choose(null)} />}>
+    <Page footer={<Action label="Skip" onPress={() => choose(null)} />}>
       <View className="gap-2 px-2">
         <Headline>Whose battery is this?</Headline>
         <Body className="text-muted">
@@ -65,13 +68,11 @@ export function WhoseBattery({
         {choices.models.length > 0 && (
           <Row icon={List} title="Another model" onPress={() => setOpened('models')} />
         )}
-        {needsDesign && hasOtherAnswers && (
-          <Row
-            icon={Keyboard}
-            title="Type the design capacity"
-            onPress={() => setOpened('typed')}
-          />
-        )}
+        <Row
+          icon={Keyboard}
+          title={needsDesign ? 'Type the design capacity' : 'Name a new device'}
+          onPress={() => setOpened('typed')}
+        />
       </Group>
 
       {opened === 'models' && (
@@ -85,9 +86,6 @@ export function WhoseBattery({
             />
           ))}
         </Group>
-      )}
-      {(opened === 'typed' || !hasOtherAnswers) && (
-        <TypedDevice question={question} onChoose={choose} />
       )}
     </Page>
   );

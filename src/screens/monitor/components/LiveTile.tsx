@@ -5,6 +5,7 @@ import { Tile } from '@/components/Tile';
 import { REFRESH_MS } from '@/services/monitor/watch.service';
 
 const SPARKLINE_HEIGHT = 40;
+const MISSED_ROUND_MS = 1.9 * REFRESH_MS;
 
 interface LiveTileProps<Reading> {
   icon: LucideIcon;
@@ -29,7 +30,7 @@ export function LiveTile<Reading>({
     <Tile icon={icon} title={title} value={value} caption={caption}>
       {trail && (
         <TimePlot
-          stretches={splitAtGaps(trail.points, 1.9 * REFRESH_MS)}
+          stretches={splitAtGaps(trail.points, MISSED_ROUND_MS).filter((line) => line.length > 1)}
           minValueSpan={trail.minValueSpan}
           height={SPARKLINE_HEIGHT}
         />

@@ -16,7 +16,7 @@ export function CapacityCard({ snapshot }: { snapshot: StorageSnapshot | null })
   }
 
   const { totalBytes, freeBytes } = snapshot;
-  const used = { label: 'Used', bytes: totalBytes - freeBytes, fill: 'bg-muted' };
+  const used = { label: 'Used', bytes: totalBytes - freeBytes, fill: 'bg-foreground' };
   const categories = [
     { label: 'Photos', bytes: snapshot.photosBytes, fill: 'bg-accent' },
     { label: 'Videos', bytes: snapshot.videosBytes, fill: 'bg-warning' },

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
+import Play from 'lucide-react-native/icons/play';
 import { Pressable, View } from 'react-native';
 import { Glyph } from '@/components/Glyph';
 import { Tag } from '@/components/Tag';
@@ -38,6 +39,7 @@ export function FindingCell({ finding, isSelected, onToggle, onOpen }: FindingCe
       >
         <Thumbnail assetId={assetId} sidePx={THUMBNAIL_PX} fit="cover" />
         <View className="absolute bottom-1.5 left-1.5 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-0.5">
+          {finding.type === 'video' && <Glyph icon={Play} color="accent-foreground" size={12} />}
           {isFavourite && <Glyph icon={Heart} color="accent-foreground" size={12} />}
           <Caption allowFontScaling={false} className="font-medium text-xs text-white">
             {format.bytes(bytes) ?? 'Size unknown'}

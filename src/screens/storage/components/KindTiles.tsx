@@ -23,7 +23,8 @@ function KindTile({ kind, summary }: { kind: FindingKind; summary: ScanSummary }
 
   if (foundCount === 0) {
     const wasSearched = summary.isComplete || METADATA_KINDS.some((early) => early === kind);
-    const [value, caption] = wasSearched ? ['None', 'Nothing found'] : ['…', 'Not scanned yet'];
+    const scope = summary.skippedCount > 0 ? 'in what could be read' : 'Nothing found';
+    const [value, caption] = wasSearched ? ['None', scope] : ['…', 'Not scanned yet'];
     return <Tile icon={icon} title={title} value={value} caption={caption} />;
   }
   return (
@@ -31,7 +32,7 @@ function KindTile({ kind, summary }: { kind: FindingKind; summary: ScanSummary }
       icon={icon}
       title={title}
       value={format.bytes(freeable.bytes)}
-      caption={`to free · ${format.whole(foundCount)} found`}
+      caption={`${format.whole(freeable.count)} of ${format.whole(foundCount)} can go`}
       onPress={() => navigation.navigate('Findings', { kind })}
     />
   );

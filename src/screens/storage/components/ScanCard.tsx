@@ -51,6 +51,9 @@ export function ScanCard({ summary }: { summary: ScanSummary | null }) {
       {outcome === 'failed' && (
         <Warning>The scan could not go on. What it found so far is kept.</Warning>
       )}
+      {summary && summary.skippedCount > summary.scannedCount && (
+        <Warning>Most items could not be read, so the scan may have missed a lot.</Warning>
+      )}
       {summary?.isLimited && (
         <Warning>Access is limited, so only the photos that you chose were scanned.</Warning>
       )}

@@ -20,7 +20,7 @@ export function StorageTrendCard({ trend }: { trend: StorageSnapshot[] }) {
       <DatedTrend
         name="Used storage"
         stretches={splitAtGaps(points, NEXT_DAY_MS)}
-        height={points.length > 1 ? undefined : 40}
+
         minValueSpan={2e9}
         writeValue={format.bytes}
         figures={[

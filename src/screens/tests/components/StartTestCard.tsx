@@ -10,13 +10,14 @@ import { Caption } from '@/components/Type';
 import { DISCLAIMERS } from '@/domain/disclaimers';
 import { ITEM_NAMES, TEST_ITEMS } from '@/domain/inspection/report';
 import { usePreference } from '@/state/hooks';
-import { useStartReportMutation } from '@/state/reports.api';
+import { useResumableQuery, useStartReportMutation } from '@/state/reports.api';
 import { ITEMS } from '../items';
 
 export function StartTestCard() {
   const navigation = useNavigation();
   const [isAcknowledged, setIsAcknowledged] = usePreference('selfCheckAcknowledged');
   const [isAsking, setIsAsking] = useState(false);
+  const { data: unfinished } = useResumableQuery();
   const [startReport, { isLoading }] = useStartReportMutation();
 
   async function start() {
@@ -39,9 +40,9 @@ export function StartTestCard() {
         ))}
       </View>
       <Action
-        label="Start Manual Test"
+        label={unfinished ? 'Start another test' : 'Start Manual Test'}
         icon={Play}
-        tone="main"
+        tone={unfinished ? 'plain' : 'main'}
         isDisabled={isLoading}
         onPress={isAcknowledged ? start : () => setIsAsking(true)}
       />

@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsVisible } from '@/components/use-is-visible';
 import type { HardwareRun } from '@/services/inspection/hardware.service';
+import { answerWithin } from '@/services/timing';
 import { useServices } from '@/state/hooks';
+
+// The longest run, a recording and its playback, takes about nine seconds.
+const RUN_LIMIT_MS = 15_000;
 
 /** Runs a hardware test for as long as the user can see it, and says whether it failed to start. */
 export function useHardware<Status>(run: HardwareRun<Status>, onStatus?: (status: Status) => void) {
@@ -35,12 +39,11 @@ export function useHardwareOnDemand<Status>(run: HardwareRun<Status>) {
     const fresh = new AbortController();
     setController(fresh);
     setPhase('running');
-    try {
-      await run(context, fresh.signal, setStatus);
-      setPhase('idle');
-    } catch {
-      setPhase('failed');
-    }
+    const hasEnded = await answerWithin(context.clock, RUN_LIMIT_MS, () =>
+      run(context, fresh.signal, setStatus).then(() => true),
+    );
+    if (!hasEnded) fresh.abort();
+    setPhase(hasEnded ? 'idle' : 'failed');
     setStatus(null);
   }
 
