@@ -11,6 +11,8 @@ export function useLivePower(): Power & { isRead: boolean } {
     skip: !useIsVisible(),
     pollingInterval: REFRESH_MS,
     refetchOnMountOrArgChange: true,
+    // A poll that finds nothing new then redraws nothing.
+    selectFromResult: (result) => ({ data: result.data }),
   });
   return { ...(data ?? UNKNOWN), isRead: data !== undefined };
 }
