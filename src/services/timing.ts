@@ -71,3 +71,21 @@ export function untilAborted(signal: AbortSignal): Promise<void> {
     else signal.addEventListener('abort', () => resolve());
   });
 }
+
+/** The call's result, or null as soon as the signal fires. */
+export async function unlessAborted<Value>(
+  signal: AbortSignal | undefined,
+  call: () => Promise<Value>,
+) {
+  if (signal?.aborted) return null;
+  let stopWaiting = () => {};
+  const aborted = new Promise<null>((resolve) => {
+    stopWaiting = () => resolve(null);
+  });
+  signal?.addEventListener('abort', stopWaiting);
+  try {
+    return await Promise.race([call(), aborted]);
+  } finally {
+    signal?.removeEventListener('abort', stopWaiting);
+  }
+}

@@ -4,7 +4,7 @@ import type { FileContent } from '@/domain/import/text-formats';
 import type { IncomingFile } from '@/ports/files';
 import type { Needs } from '../context';
 import { restoreBackup } from '../data/backup.service';
-import { untilAborted } from '../timing';
+import { unlessAborted } from '../timing';
 import type { ReadWatcher } from './chunks';
 import { addedOrDuplicate, type ImportOutcome } from './outcome';
 import type { Asker } from './questions';
@@ -36,10 +36,8 @@ export async function importItem(
     if ('findings' in item) return await saveFindings(context, item, user);
 
     // A cloud provider can take for ever to hand a file over, and Cancel must still work.
-    const content = await Promise.race([
-      readFile(context, item.uri, user).catch(() => UNREADABLE),
-      untilAborted(user.signal),
-    ]);
+    const read = () => readFile(context, item.uri, user).catch(() => UNREADABLE);
+    const content = await unlessAborted(user.signal, read);
     // A copy that cannot be deleted now goes at the next launch, and is no reason to refuse.
     await context.files.release(item.uri).catch(() => undefined);
     if (!content || user.signal.aborted) return SKIPPED;

@@ -1,4 +1,4 @@
-import { answerWithin } from '../timing';
+import { answerWithin, unlessAborted } from '../timing';
 import { ScanCancelled, type ScanContext } from './context';
 
 // One slow file is that file's fault. After this many in a row, the reader itself hangs.
@@ -15,24 +15,10 @@ export function createAsker({ clock, signal }: ScanContext): Ask {
   return async (limitMs, call) => {
     if (silencesInARow >= MAX_SILENCES_IN_A_ROW) return null;
     const reply = await answerWithin(clock, limitMs, async () => ({
-      value: await untilAborted(signal, call).catch(() => null),
+      value: await unlessAborted(signal, call).catch(() => null),
     }));
     if (signal?.aborted) throw new ScanCancelled();
     silencesInARow = reply ? 0 : silencesInARow + 1;
     return reply?.value ?? null;
   };
-}
-
-async function untilAborted<Value>(signal: AbortSignal | undefined, call: () => Promise<Value>) {
-  if (signal?.aborted) return null;
-  let stopWaiting = () => {};
-  const aborted = new Promise<null>((resolve) => {
-    stopWaiting = () => resolve(null);
-  });
-  signal?.addEventListener('abort', stopWaiting);
-  try {
-    return await Promise.race([call(), aborted]);
-  } finally {
-    signal?.removeEventListener('abort', stopWaiting);
-  }
 }
