@@ -1,5 +1,4 @@
 import { range } from 'd3-array';
-import { createDatabase } from '@/db/database';
 import { saveSnapshot } from '@/db/snapshots.repository';
 import type { DiskSpace } from '@/domain/monitor/readings';
 import { DAY_MS, localDay } from '@/domain/time';
@@ -12,8 +11,8 @@ const DAYS = 14;
 
 /** Two weeks of use. The logs go through the real importer, as if they had been shared to the app. */
 export async function loadHistory({ ports, shareToApp }: StandIns) {
-  const db = createDatabase(await ports.databaseFile.open());
-  await db.write((sql) => storePast(sql, ports.monitor.settings.disk));
+  // No transaction: this is the app's own connection, and the app may be in the middle of one.
+  await storePast(await ports.databaseFile.open(), ports.monitor.settings.disk);
   shareToApp(analyticsHistory(DAYS, Date.now()));
 }
 
