@@ -5,8 +5,6 @@ import { hashWords } from './hash';
 // Of the test set's unrelated pairs, 1 in 20,000 is this near, and 5 in 6 of its crops.
 export const NEAR_BITS = 14;
 const WORDS = 4;
-// Hashes within 11 bits have a word within 2 bits, so none of those is missed. Most up to 14 do.
-const FLIPS = Uint16Array.from(range(2 ** 16).filter((flip) => BIT_COUNTS[flip]! <= 2));
 // Thousands of like pictures share their words. The latest few stand for them all.
 const MAX_READ_PER_WORD = 16;
 const NONE = -1;
@@ -19,6 +17,8 @@ interface HashIndex<Value> {
 
 /** Multi-index hashing. For each word, the entries that share it form a chain, latest first. */
 export function createHashIndex<Value>(capacity: number): HashIndex<Value> {
+  // Hashes within 11 bits have a word within 2 bits, so none of those is missed. Most up to 14 do.
+  const flips = Uint16Array.from(range(2 ** 16).filter((flip) => BIT_COUNTS[flip]! <= 2));
   const values: Value[] = [];
   const storedWords = new Uint16Array(capacity * WORDS);
   const chains = range(WORDS).map(() => ({
@@ -51,8 +51,8 @@ export function createHashIndex<Value>(capacity: number): HashIndex<Value> {
     const bitsByEntry = new Map<number, number>();
     chains.forEach(({ latest, earlier }, place) => {
       const word = words[place]!;
-      for (let flip = FLIPS.length - 1; flip >= 0; flip--) {
-        let entry = latest[word ^ FLIPS[flip]!]!;
+      for (let flip = flips.length - 1; flip >= 0; flip--) {
+        let entry = latest[word ^ flips[flip]!]!;
         for (let read = 0; entry !== NONE && read < MAX_READ_PER_WORD; read++) {
           const bits = bitsApart(words, entry);
           if (bits <= NEAR_BITS) bitsByEntry.set(entry, bits);
