@@ -4,7 +4,7 @@ import { capacitiesAgree } from '@/domain/battery/health';
 import { writeConfigJson } from '@/domain/config/config';
 import { isPlausibleSpan } from '@/domain/drain/usage';
 import { allUsage } from '@/domain/import/findings';
-import { joinBytes } from '@/domain/import/text-blocks';
+import { joinBytes } from '@/domain/bytes';
 import { seededRandom } from '@dev/random';
 import { BACKUP } from './fixture';
 import { readContent, sample } from './phone';

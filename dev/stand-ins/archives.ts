@@ -1,5 +1,5 @@
 import { Gunzip, unzipSync } from 'fflate';
-import { joinBytes } from '@/domain/import/text-blocks';
+import { joinBytes } from '@/domain/bytes';
 import {
   ArchiveError,
   type Archives,

@@ -34,7 +34,6 @@ function Notice({ text, icon }: { text?: string; icon: typeof CircleAlert }) {
     <View
       accessible
       role="alert"
-
       className="mx-4 flex-row items-center gap-3 self-stretch rounded-3xl bg-foreground p-4"
     >
       <Glyph icon={icon} color="background" />

@@ -11,7 +11,6 @@ export function Warning({ children }: { children: string }) {
     <View
       accessible
       role="alert"
-
       className="flex-row items-center gap-3 rounded-2xl bg-warning-soft p-3"
     >
       <Glyph icon={TriangleAlert} color="warning-soft-foreground" />

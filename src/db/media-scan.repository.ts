@@ -3,12 +3,6 @@ import type { MediaType } from '@/domain/media/item';
 import type { Sql } from '@/ports/sql';
 import { firstRow, insertRows } from './rows';
 
-interface Usage {
-  /** Null when there are items and no size is known. */
-  bytes: number | null;
-  unmeasuredCount: number;
-}
-
 export async function saveScan(sql: Sql, scan: ScanRecord): Promise<void> {
   await sql.run('DELETE FROM mediaScan');
   await insertRows(sql, 'mediaScan', [scan]);
@@ -24,13 +18,13 @@ export async function readScan(sql: Sql): Promise<ScanRecord | null> {
   return row && { ...row, isComplete: row.isComplete === 1, isLimited: row.isLimited === 1 };
 }
 
-/** The space that photos or videos take on the phone itself. */
-export async function readUsage(sql: Sql, type: MediaType): Promise<Usage> {
-  const usage = await firstRow<Usage>(
+/** The space taken on the phone itself. Null when there are items and no size is known. */
+export async function readUsedBytes(sql: Sql, type: MediaType): Promise<number | null> {
+  const row = await firstRow<{ bytes: number | null }>(
     sql,
-    `SELECT iif(count(*) = 0, 0, sum(bytes)) AS bytes, count(*) - count(bytes) AS unmeasuredCount
+    `SELECT iif(count(*) = 0, 0, sum(bytes)) AS bytes
      FROM mediaItem WHERE type = ? AND NOT isCloudOnly AND staleness IS NOT 'gone'`,
     [type],
   );
-  return usage ?? { bytes: null, unmeasuredCount: 0 };
+  return row?.bytes ?? null;
 }

@@ -25,8 +25,6 @@ export interface Verdict {
   rating: {
     ratedCycles: number;
     cycleCount: number;
-    /** The health at this cycle count on a straight line from new to the rating. */
-    expectedPct: number;
     wear: 'tooEarly' | 'slower' | 'asRated' | 'faster';
   } | null;
   /** Null without enough history. */
@@ -67,8 +65,9 @@ function compareWithRating(
   if (cycleCount === null || ratedCycles === null) return null;
   // The rating says nothing about cycles beyond it.
   const shareUsed = Math.min(1, cycleCount / ratedCycles);
+  // The health at this cycle count on a straight line from new to the rating.
   const expectedPct = 100 - (100 - WORN_BELOW_PCT) * shareUsed;
-  const rating = { ratedCycles, cycleCount, expectedPct };
+  const rating = { ratedCycles, cycleCount };
   if (cycleCount < MIN_CYCLES_TO_JUDGE && health >= expectedPct - NOISE_PCT)
     return { ...rating, wear: 'tooEarly' };
   if (health > expectedPct + NOISE_PCT) return { ...rating, wear: 'slower' };

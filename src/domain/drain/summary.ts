@@ -3,6 +3,7 @@ import { DAY_MS, utcDay } from '@/domain/time';
 import {
   addUp,
   drainPctPerHour,
+  spanKey,
   spansOfDay,
   type Drain,
   type Scenario,
@@ -15,12 +16,10 @@ import {
  * watched it longer does. A day that has both screen states and no total gets their sum as one.
  */
 export function countedSpans(samples: UsageSample[]): UsageSpan[] {
-  const once = groups(samples, ({ day, scenario }) => `${day} ${scenario}`).flatMap(
-    ([, rivals]) => {
-      const byRecord = groups(rivals, (sample) => sample.recordId).map(([, ofRecord]) => ofRecord);
-      return greatest(byRecord, (ofRecord) => addUp(ofRecord).hours) ?? [];
-    },
-  );
+  const once = groups(samples, spanKey).flatMap(([, rivals]) => {
+    const byRecord = groups(rivals, (sample) => sample.recordId).map(([, ofRecord]) => ofRecord);
+    return greatest(byRecord, (ofRecord) => addUp(ofRecord).hours) ?? [];
+  });
   const totals = groups(once, (span) => span.day).flatMap(([, ofDay]) => missingTotal(ofDay));
   return sort([...once, ...totals], (span) => span.day);
 }

@@ -35,6 +35,11 @@ const FASTEST_DRAIN_PCT_PER_HOUR = 200;
 // Longer than any phone lasts on one charge.
 const LONGEST_SPAN_HOURS = 60 * 24;
 
+/** Spans that share it cover the same scenario on the same day. */
+export function spanKey({ day, scenario }: UsageSpan): string {
+  return `${day} ${scenario}`;
+}
+
 export function spanHours(span: UsageSpan): number {
   return (span.endAt - span.startAt) / HOUR_MS;
 }

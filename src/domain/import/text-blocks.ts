@@ -1,3 +1,5 @@
+import { joinBytes } from '@/domain/bytes';
+
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const COMMA = 0x2c;
@@ -42,14 +44,4 @@ function blockEnd(bytes: Uint8Array): number {
 
 function lastLineEnd(bytes: Uint8Array): number {
   return bytes.lastIndexOf(LINE_FEED) + 1 || bytes.lastIndexOf(CARRIAGE_RETURN) + 1;
-}
-
-export function joinBytes(parts: Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
-  }
-  return joined;
 }

@@ -56,8 +56,6 @@ export interface ScanRecord {
 export interface LibraryUsage {
   photosBytes: number | null;
   videosBytes: number | null;
-  /** Items on the phone whose size is unknown, and so missing from both sums. */
-  unmeasuredCount: number;
 }
 
 export interface ScanSummary extends ScanRecord, LibraryUsage {

@@ -1,3 +1,4 @@
+import { joinBytes } from '../bytes';
 import { halve } from './grey';
 import { pixelHash } from './hash';
 import type { ListedItem } from './item';
@@ -41,7 +42,7 @@ export function takeFingerprint(pixels: Uint8Array, original: Size): Fingerprint
   return {
     hash: pixelHash(coarse),
     sharpness: wasEnlarged(original) ? null : measureSharpness(half),
-    sketch: isComparable ? join(fineRelief, packRelief(coarse, COARSE.radiusPx)) : null,
+    sketch: isComparable ? joinBytes([fineRelief, packRelief(coarse, COARSE.radiusPx)]) : null,
   };
 }
 
@@ -55,11 +56,4 @@ export function unpackSketch(packed: Uint8Array): Sketch {
 /** The thumbnail of a small picture is soft, however sharp the picture is. */
 function wasEnlarged({ widthPx, heightPx }: Size): boolean {
   return Math.min(widthPx ?? Infinity, heightPx ?? Infinity) < THUMBNAIL_SIDE_PX;
-}
-
-function join(first: Uint8Array, second: Uint8Array): Uint8Array {
-  const joined = new Uint8Array(first.length + second.length);
-  joined.set(first);
-  joined.set(second, first.length);
-  return joined;
 }

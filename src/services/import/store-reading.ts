@@ -5,7 +5,7 @@ import { insertUsage, usageOfRecord } from '@/db/usage.repository';
 import type { Device } from '@/domain/battery/device';
 import type { DeviceChoice } from '@/domain/battery/device-choices';
 import type { BatteryRecord } from '@/domain/battery/record';
-import type { UsageSpan } from '@/domain/drain/usage';
+import { spanKey } from '@/domain/drain/usage';
 import { allUsage, type DatedFindings } from '@/domain/import/findings';
 import { recordsFrom, samplesFrom, type Origin } from '@/domain/import/records-from';
 import { unusedName } from '@/domain/names';
@@ -32,9 +32,8 @@ export async function storeReading(
 
 /** The drain that a file has and the saved record of the same moment lacks. */
 export async function drainNewTo(sql: Sql, twin: BatteryRecord, found: DatedFindings) {
-  const key = ({ day, scenario }: UsageSpan) => `${day} ${scenario}`;
-  const known = new Set((await usageOfRecord(sql, twin.id)).map(key));
-  return allUsage(found).filter((span) => !known.has(key(span)));
+  const known = new Set((await usageOfRecord(sql, twin.id)).map(spanKey));
+  return allUsage(found).filter((span) => !known.has(spanKey(span)));
 }
 
 async function ensureDevice(sql: Sql, choice: DeviceChoice): Promise<Device> {

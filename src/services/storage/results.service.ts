@@ -1,9 +1,8 @@
 import { readFindingPage } from '@/db/media-finding.repository';
-import { readScan, readUsage } from '@/db/media-scan.repository';
+import { readScan } from '@/db/media-scan.repository';
 import {
   appendByMonth,
   type FindingMonth,
-  type LibraryUsage,
   type MediaFinding,
   type ScanSummary,
 } from '@/domain/media/finding';
@@ -13,6 +12,7 @@ import type { Pace } from '@/domain/pace';
 import type { Sql } from '@/ports/sql';
 import { createPacer } from '../timing';
 import type { StorageDeps } from './context';
+import { measureUsage } from './library-usage';
 import { PAGE_SIZE } from './pages';
 
 /** Null before the first scan. It needs no permission. */
@@ -21,7 +21,7 @@ export function readScanSummary({ db, clock }: StorageDeps): Promise<ScanSummary
   return db.read(async (sql) => {
     const scan = await readScan(sql);
     if (!scan) return null;
-    const usage = await measureUsage(sql, scan.isLimited, pace);
+    const usage = await measureUsage(sql, scan, pace);
     return { ...scan, ...usage, ...(await tallyFindings(sql, pace)) };
   });
 }
@@ -35,18 +35,6 @@ export async function readFindings(
   const append = (finding: MediaFinding) => appendByMonth(months, finding);
   await db.read((sql) => forEachFinding(sql, kind, createPacer(clock), append));
   return months;
-}
-
-async function measureUsage(sql: Sql, isLimited: boolean, pace: Pace): Promise<LibraryUsage> {
-  const photos = await readUsage(sql, 'photo');
-  await pace();
-  const videos = await readUsage(sql, 'video');
-  // A few chosen photos say nothing about the size of the library.
-  return {
-    photosBytes: isLimited ? null : photos.bytes,
-    videosBytes: isLimited ? null : videos.bytes,
-    unmeasuredCount: photos.unmeasuredCount + videos.unmeasuredCount,
-  };
 }
 
 async function tallyFindings(sql: Sql, pace: Pace) {

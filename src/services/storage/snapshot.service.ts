@@ -1,11 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
-import { readScan, readUsage } from '@/db/media-scan.repository';
+import { readScan } from '@/db/media-scan.repository';
 import { saveSnapshot, snapshotsSince } from '@/db/snapshots.repository';
 import type { StorageSnapshot } from '@/domain/storage-snapshot';
 import { DAY_MS, localDay } from '@/domain/time';
-import type { Sql } from '@/ports/sql';
 import type { Needs } from '../context';
-import { answerWithin, READING_LIMIT_MS } from '../timing';
+import { answerWithin, createPacer, READING_LIMIT_MS } from '../timing';
+import { measureUsage } from './library-usage';
 
 type Context = Needs<'db' | 'monitor' | 'clock'>;
 
@@ -29,12 +29,7 @@ export async function loadStorage(context: Context) {
 async function measure({ db, monitor, clock }: Context): Promise<StorageSnapshot | null> {
   const disk = await answerWithin(clock, READING_LIMIT_MS, () => monitor.diskSpace());
   if (!disk) return null;
-  return { id: nanoid(), date: localDay(clock.now()), ...disk, ...(await db.read(libraryBytes)) };
-}
-
-async function libraryBytes(sql: Sql) {
-  const scan = await readScan(sql);
-  if (!scan || scan.isLimited) return { photosBytes: null, videosBytes: null };
-  const [photos, videos] = [await readUsage(sql, 'photo'), await readUsage(sql, 'video')];
-  return { photosBytes: photos.bytes, videosBytes: videos.bytes };
+  const pace = createPacer(clock);
+  const usage = await db.read(async (sql) => measureUsage(sql, await readScan(sql), pace));
+  return { id: nanoid(), date: localDay(clock.now()), ...disk, ...usage };
 }

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { DeviceHint } from '@/domain/battery/device';
 import { plausible } from '@/domain/battery/figures';
 import type { FoundConfig } from '@/domain/config/keys';
-import type { UsageSpan } from '@/domain/drain/usage';
+import { spanKey, type UsageSpan } from '@/domain/drain/usage';
 import { MINUTE_MS } from '@/domain/time';
 import { findings, type Findings } from '../findings';
 import { chooseBattery } from './battery';
@@ -53,9 +53,8 @@ function instantInZone(localTime: string, timeZone: string): number {
 
 /** A change of the clock can list one date twice, and the last charge can lie in a listed day. */
 function withoutRepeats(spans: UsageSpan[], counted: UsageSpan[]): UsageSpan[] {
-  const keyOf = (span: UsageSpan) => `${span.day} ${span.scenario}`;
-  const byKey = new Map(spans.map((span) => [keyOf(span), span]));
-  for (const span of counted) byKey.delete(keyOf(span));
+  const byKey = new Map(spans.map((span) => [spanKey(span), span]));
+  for (const span of counted) byKey.delete(spanKey(span));
   return [...byKey.values()];
 }
 

@@ -1,6 +1,7 @@
+import { joinBytes } from '@/domain/bytes';
 import type { BatteryFigures } from '@/domain/battery/figures';
 import type { FoundConfig } from '@/domain/config/keys';
-import { joinBytes, textBlocks } from '../text-blocks';
+import { textBlocks } from '../text-blocks';
 import { readRegistry, readSystemHealthPct } from './battery';
 import { readDeviceProperties, readDeviceTree, readSystemVersion } from './config';
 import { readGraphDrain, type GraphDrain } from './drain';

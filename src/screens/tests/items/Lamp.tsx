@@ -21,7 +21,6 @@ export function Lamp({ icon, label, activity, whenIdle }: LampProps) {
     <View
       accessible
       role="listitem"
-
       className={clsx(
         'min-w-28 grow basis-0 items-center gap-1 rounded-2xl p-4',
         activity ? 'bg-accent-soft' : 'bg-surface-secondary',
